@@ -1,0 +1,16 @@
+import { Type, type Static } from '@sinclair/typebox';
+import type { Endpoints } from '../http/endpoint';
+
+const AppConfig = Type.Object({
+  helpline: Type.String(),
+  minimumAppVersion: Type.String(),
+});
+export type AppConfig = Static<typeof AppConfig>;
+
+export const appConfigContract = {
+  'GET /app-config': {
+    summary: 'Get the helpline number and the lowest supported app version',
+    access: 'public',
+    response: AppConfig,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,3 @@
+export const BODY_STYLES = ['HATCHBACK', 'SEDAN', 'SUV'] as const;
+
+export type BodyStyle = (typeof BODY_STYLES)[number];

@@ -1,0 +1,5 @@
+import type { Endpoints } from '../http/endpoint';
+
+export const bookingDocumentFields = {};
+
+export const documentContract = {} satisfies Endpoints;

@@ -1,0 +1,14 @@
+/** The maker's identity, shared by the app, its store configuration and the server. */
+export const maker = {
+  name: { en: 'Tarang Motors', hi: 'तरंग मोटर्स' },
+  accent: { light: '#0B5566', dark: '#7CCFDE' },
+  helpline: '18000000000',
+  /** Paint colours by their catalogue name in lower case. */
+  paints: {
+    'monsoon blue': '#27567F',
+    'kutch white': '#EDEBE6',
+    'deccan grey': '#6A6F76',
+    'nilgiri green': '#2F5D4E',
+    'thar copper': '#AE6236',
+  },
+};

@@ -1,0 +1,3 @@
+import type { Endpoints } from '../http/endpoint';
+
+export const privacyContract = {} satisfies Endpoints;

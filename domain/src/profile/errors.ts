@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from '../http/error-definitions';
+
+export const profileErrors = {} satisfies ErrorDefinitions;

@@ -1,0 +1,39 @@
+import { TZDate } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
+import { DAY_MS, MINUTE_MS } from './duration';
+
+/** A calendar day in Asia/Kolkata, as `YYYY-MM-DD`. Such strings sort chronologically. */
+export type IsoDate = string;
+
+/** A `Date`, an ISO 8601 timestamp or epoch milliseconds. */
+export type Instant = Date | string | number;
+
+// Asia/Kolkata has no daylight saving time, and Hermes resolves an offset without zone data.
+const INDIA_OFFSET = '+05:30';
+const INDIA_OFFSET_MS = 330 * MINUTE_MS;
+
+export function toIndiaTime(instant: Instant): TZDate {
+  return new TZDate(new Date(instant), INDIA_OFFSET);
+}
+
+export function toIndiaDate(instant: Instant): IsoDate {
+  return new Date(new Date(instant).getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+export function getStartOfIndiaDay(date: IsoDate): Date {
+  return new Date(`${date}T00:00:00${INDIA_OFFSET}`);
+}
+
+export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
+  return toIndiaDate(getStartOfIndiaDay(date).getTime() + dayCount * DAY_MS);
+}
+
+/** Clamps to the last day of the resulting month. */
+export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
+  return toIndiaDate(addMonths(toIndiaTime(getStartOfIndiaDay(date)), monthCount).getTime());
+}
+
+/** Negative when `to` is before `from`. */
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return (getStartOfIndiaDay(to).getTime() - getStartOfIndiaDay(from).getTime()) / DAY_MS;
+}

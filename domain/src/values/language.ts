@@ -1,0 +1,5 @@
+export const LANGUAGES = ['en', 'hi'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export type Localized<Value = string> = Record<Language, Value>;

@@ -1,0 +1,5 @@
+import type { Endpoints } from '../http/endpoint';
+
+export const vehicleWarrantyFields = {};
+
+export const warrantyContract = {} satisfies Endpoints;
