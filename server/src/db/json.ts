@@ -1,0 +1,60 @@
+import { PAGE_SIZE } from '@vos/domain/values/limits';
+import { Column, is, sql, type GetColumnData, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+type Field = Column | SQL;
+type Fields = Record<string, Field>;
+type JsonValue<Value> = Value extends Date ? string : Value;
+
+type JsonObject<Selection extends Fields> = {
+  [Key in keyof Selection]: Selection[Key] extends Column
+    ? JsonValue<GetColumnData<Selection[Key]>>
+    : Selection[Key] extends SQL<infer Value>
+      ? Value
+      : never;
+};
+
+/** Formats a timestamptz as `Date.toISOString` does, whatever the session's time zone. */
+export function toIsoTimestamp(value: SQLWrapper): SQL<string> {
+  return sql`to_char(${value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** A JSON object typed from its columns, so that one statement can return a whole screen. */
+export function buildJsonObject<Selection extends Fields>(
+  fields: Selection,
+): SQL<JsonObject<Selection>> {
+  const pairs = Object.entries(fields).map(([key, field]) => {
+    const value = is(field, Column) && field.dataType === 'date' ? toIsoTimestamp(field) : field;
+    return sql`${sql.raw(`'${key}'`)}, ${value}`;
+  });
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+/** `clauses` starts at FROM and yields at most one row. */
+export function selectOne<Value>(value: SQL<Value>, clauses: SQL): SQL<Value | null> {
+  return sql`(SELECT ${value} ${clauses})`;
+}
+
+/** `clauses` starts at FROM; the array keeps their ORDER BY. */
+export function selectMany<Value>(value: SQL<Value>, clauses: SQL): SQL<Value[]> {
+  return sql`array_to_json(ARRAY(SELECT ${value} ${clauses}))`;
+}
+
+/** Reads the `offset` placeholder, and one extra row from which `toPage` detects a next page. */
+export function selectPage<Value>(value: SQL<Value>, clauses: SQL): SQL<Value[]> {
+  return selectMany(
+    value,
+    sql`${clauses} ${limitRows(PAGE_SIZE + 1)} OFFSET ${sql.placeholder('offset')}`,
+  );
+}
+
+export function toPage<Item>(rows: Item[], { query }: { query: { offset: number } }) {
+  return {
+    items: rows.slice(0, PAGE_SIZE),
+    nextOffset: rows.length > PAGE_SIZE ? query.offset + PAGE_SIZE : null,
+  };
+}
+
+/** A literal LIMIT: a parameter would make PostgreSQL plan a prepared statement on every call. */
+export function limitRows(rowCount = PAGE_SIZE): SQL {
+  return sql`LIMIT ${rowCount}`.inlineParams();
+}

@@ -1,0 +1,11 @@
+import { maker } from '@vos/domain/maker';
+import type { Feature } from '../../feature';
+
+export const appConfigFeature: Feature = {
+  registerRoutes(router, { settings }) {
+    router.addRoute('GET /app-config', () => ({
+      helpline: maker.helpline,
+      minimumAppVersion: settings.MINIMUM_APP_VERSION,
+    }));
+  },
+};

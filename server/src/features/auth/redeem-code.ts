@@ -1,0 +1,54 @@
+import { CODE_LIFETIME_MS, MAX_CODE_ATTEMPTS, parseCode } from '@vos/domain/auth/one-time-code';
+import { desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { runTransaction } from '../../db/database';
+import { ApiError } from '../../http/api-error';
+import { hashCode } from './hash-code';
+import { oneTimeCodes } from './tables';
+
+interface CodeAttempt {
+  recipient: string;
+  typedCode: string;
+  now: Date;
+}
+
+/** Counts an attempt on the recipient's newest code and uses it up, or throws the reason. */
+export async function redeemCode(
+  { db, settings }: Context,
+  { recipient, typedCode, now }: CodeAttempt,
+): Promise<void> {
+  const code = parseCode(typedCode);
+  if (!code) throw new ApiError('CODE_MALFORMED');
+
+  const attempt = await runTransaction(db, async (tx) => {
+    const [stored] = await tx
+      .select()
+      .from(oneTimeCodes)
+      .where(eq(oneTimeCodes.recipient, recipient))
+      .orderBy(desc(oneTimeCodes.createdAt))
+      .limit(1)
+      .for('update');
+
+    if (
+      !stored ||
+      stored.isUsed ||
+      now.getTime() - stored.createdAt.getTime() >= CODE_LIFETIME_MS
+    ) {
+      throw new ApiError('CODE_EXPIRED');
+    }
+    if (stored.attemptCount >= MAX_CODE_ATTEMPTS) throw new ApiError('CODE_ATTEMPTS_EXHAUSTED');
+
+    const result = {
+      attemptCount: stored.attemptCount + 1,
+      isUsed: stored.codeHash === hashCode(settings, recipient, code),
+    };
+    await tx.update(oneTimeCodes).set(result).where(eq(oneTimeCodes.id, stored.id));
+    return result;
+  });
+
+  // Thrown after the commit, so that the attempt stays counted.
+  if (!attempt.isUsed)
+    throw new ApiError('CODE_INCORRECT', {
+      attemptsLeft: MAX_CODE_ATTEMPTS - attempt.attemptCount,
+    });
+}

@@ -1,0 +1,34 @@
+import { NOTIFICATION_CATEGORIES } from '@vos/domain/notifications/categories';
+import { LANGUAGES } from '@vos/domain/values/language';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../../db/columns';
+
+export const users = pgTable('users', {
+  id: idColumn(),
+  phone: text(),
+  name: text().notNull().default(''),
+  email: text(),
+  language: text({ enum: LANGUAGES }).notNull().default('en'),
+  mutedCategories: text({ enum: NOTIFICATION_CATEGORIES }).array().notNull().default([]),
+  pushToken: text(),
+  pushSessionId: uuid(),
+  createdAt: instantColumn().notNull().defaultNow(),
+});
+
+export const sessions = pgTable('sessions', {
+  id: idColumn(),
+  userId: uuid().notNull(),
+  tokenHash: text().notNull(),
+  createdAt: instantColumn().notNull(),
+  lastUsedAt: instantColumn().notNull(),
+  expiresAt: instantColumn().notNull(),
+});
+
+export const oneTimeCodes = pgTable('one_time_codes', {
+  id: idColumn(),
+  recipient: text().notNull(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull().default(0),
+  isUsed: boolean().notNull().default(false),
+  createdAt: instantColumn().notNull(),
+});

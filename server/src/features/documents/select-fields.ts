@@ -1,0 +1,2 @@
+/** Needs `bookings` in the enclosing query. */
+export const bookingDocumentFields = {};

@@ -1,0 +1,8 @@
+import type { Feature } from '../../feature';
+import { selectHome } from './select-home';
+
+export const homeFeature: Feature = {
+  registerRoutes(router) {
+    router.addRead('GET /home', selectHome, (home) => home);
+  },
+};

@@ -1,0 +1,5 @@
+import type { SQLWrapper } from 'drizzle-orm';
+
+export function selectHomeNotificationFields(_userId: SQLWrapper) {
+  return {};
+}

@@ -1,0 +1,25 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { buildJsonObject, selectOne } from '../../db/json';
+import { dealerJson } from '../catalogue/dealer-json';
+import { dealers } from '../catalogue/tables';
+import { selectVehicleServiceFields } from '../service/select-fields';
+import { vehicleFields } from '../vehicles/select-vehicles';
+import { vehicles } from '../vehicles/tables';
+import { selectVehicleWarrantyFields } from '../warranty/select-fields';
+
+export function selectVehicleDetail(userId: SQLWrapper) {
+  return selectOne(
+    buildJsonObject({
+      ...vehicleFields,
+      dealer: selectOne(
+        dealerJson,
+        sql`FROM ${dealers} WHERE ${dealers.id} = ${vehicles.dealerId}`,
+      ),
+      ...selectVehicleServiceFields(userId),
+      ...selectVehicleWarrantyFields(userId),
+    }),
+    sql`
+      FROM ${vehicles}
+      WHERE ${vehicles.id} = ${sql.placeholder('id')} AND ${vehicles.userId} = ${userId}`,
+  );
+}

@@ -1,0 +1,3 @@
+export interface PaymentGateway {
+  findPayments(purchaseId: string): Promise<unknown[]>;
+}
