@@ -1,0 +1,3 @@
+import type { Calendar } from '../ports/calendar';
+
+export const phoneCalendar: Calendar = {};

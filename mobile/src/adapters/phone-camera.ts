@@ -1,0 +1,3 @@
+import type { Camera } from '../ports/camera';
+
+export const phoneCamera: Camera = {};

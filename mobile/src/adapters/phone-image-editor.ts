@@ -1,0 +1,3 @@
+import type { ImageEditor } from '../ports/image-editor';
+
+export const phoneImageEditor: ImageEditor = {};

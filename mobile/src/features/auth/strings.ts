@@ -1,0 +1,36 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const authStrings = defineStrings({
+  en: {
+    welcome: 'From booking to every drive',
+    phoneLabel: 'Mobile number',
+    phoneHint: 'Use the number that you gave your dealer.',
+    sendCode: 'Send code',
+    codeTitle: 'Enter the code',
+    codeSent: 'We sent a 6-digit code by SMS to {{phone}}.',
+    codeLabel: '6-digit code',
+    signIn: 'Sign in',
+    resend: 'Send a new code',
+    resendWait: 'You can ask for a new code in {{seconds}} s.',
+    attemptsLeft_one: '{{count}} try left.',
+    attemptsLeft_other: '{{count}} tries left.',
+    noAttemptsLeft: 'No tries left. Ask for a new code.',
+    unreachable: "Can't sign in now, retry",
+  },
+  hi: {
+    welcome: 'बुकिंग से हर सफ़र तक',
+    phoneLabel: 'मोबाइल नंबर',
+    phoneHint: 'वही नंबर डालें जो आपने डीलर को दिया था।',
+    sendCode: 'कोड भेजें',
+    codeTitle: 'कोड डालें',
+    codeSent: 'हमने {{phone}} पर SMS से 6 अंकों का कोड भेजा है।',
+    codeLabel: '6 अंकों का कोड',
+    signIn: 'साइन इन करें',
+    resend: 'नया कोड भेजें',
+    resendWait: '{{seconds}} सेकंड बाद नया कोड माँग सकते हैं।',
+    attemptsLeft_one: '{{count}} कोशिश बाकी है।',
+    attemptsLeft_other: '{{count}} कोशिशें बाकी हैं।',
+    noAttemptsLeft: 'कोई कोशिश बाकी नहीं है। नया कोड माँगें।',
+    unreachable: 'अभी साइन इन नहीं हो पा रहा, फिर से कोशिश करें',
+  },
+});

@@ -1,0 +1,9 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Documents: { id: string };
+    }
+  }
+}
+
+export const documentScreens = {};

@@ -1,0 +1,4 @@
+/** Called once inside the navigator. */
+export function useCaptureRecovery(): void {
+  return undefined;
+}

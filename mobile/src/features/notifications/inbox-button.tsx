@@ -1,0 +1,5 @@
+import type { Home } from '@vos/domain/home/contract';
+
+export function InboxButton(_props: { home: Home | undefined }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { VehicleDetail } from '@vos/domain/vehicle-detail/contract';
+
+export function WarrantySection(_props: { vehicle: VehicleDetail }) {
+  return null;
+}
