@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import config from '@vos/mobile/app.config';
+
+export default { ...config, platforms: ['web'] };

@@ -1,0 +1,3 @@
+import type { DemoStep } from './demo-step';
+
+export const addDemoWarranty: DemoStep = () => Promise.resolve();

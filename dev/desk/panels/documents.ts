@@ -1,0 +1,3 @@
+import type { StaffPanel } from '../staff-panel';
+
+export const documentPanels: StaffPanel[] = [];

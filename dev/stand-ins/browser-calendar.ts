@@ -1,0 +1,3 @@
+import type { Calendar } from '@vos/mobile/src/ports/calendar';
+
+export const browserCalendar: Calendar = {};
