@@ -14,6 +14,7 @@ const FEATURE_ORDER = [
   'service',
   'roadside',
   'warranty',
+  'reminders',
   'notifications',
   'push',
   'booking-detail',
@@ -21,6 +22,7 @@ const FEATURE_ORDER = [
   'home',
   'privacy',
   'account',
+  'offline',
 ];
 
 function buildFeatureZones(directory) {

@@ -1,11 +1,12 @@
 import which from 'which';
 
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 /** Uses `CHROMIUM_PATH`, else the Chromium on the PATH, else the installed Google Chrome. */
 export function getLaunchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    which.sync('chromium', { nothrow: true }) ??
-    which.sync('chromium-browser', { nothrow: true });
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   return {
     ...(executablePath ? { executablePath } : { channel: 'chrome' }),
     args: [

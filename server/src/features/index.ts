@@ -11,6 +11,7 @@ import { notificationFeature } from './notifications/feature';
 import { privacyFeature } from './privacy/feature';
 import { profileFeature } from './profile/feature';
 import { pushFeature } from './push/feature';
+import { reminderFeature } from './reminders/feature';
 import { roadsideFeature } from './roadside/feature';
 import { serviceFeature } from './service/feature';
 import { vehicleDetailFeature } from './vehicle-detail/feature';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   serviceFeature,
   roadsideFeature,
   warrantyFeature,
+  reminderFeature,
   notificationFeature,
   pushFeature,
   crashReportFeature,

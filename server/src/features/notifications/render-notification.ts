@@ -2,6 +2,7 @@ import type { NotificationTemplates } from '@vos/domain/notifications/template';
 import type { Language } from '@vos/domain/values/language';
 import { bookingTemplates } from '../bookings/notification-templates';
 import { documentTemplates } from '../documents/notification-templates';
+import { reminderTemplates } from '../reminders/notification-templates';
 import { roadsideTemplates } from '../roadside/notification-templates';
 import { serviceTemplates } from '../service/notification-templates';
 import { warrantyTemplates } from '../warranty/notification-templates';
@@ -13,6 +14,7 @@ const templates: NotificationTemplates = {
   ...serviceTemplates,
   ...roadsideTemplates,
   ...warrantyTemplates,
+  ...reminderTemplates,
 };
 
 type StoredNotification = Pick<typeof notifications.$inferSelect, 'kind' | 'params' | 'targetId'>;

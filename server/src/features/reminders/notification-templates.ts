@@ -1,0 +1,3 @@
+import type { NotificationTemplates } from '@vos/domain/notifications/template';
+
+export const reminderTemplates: NotificationTemplates = {};
