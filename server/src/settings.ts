@@ -23,6 +23,12 @@ export const port = makeValidator((value) => {
   throw new EnvError(`expected a port from 0 to 65535, received "${value}"`);
 });
 
+/** An HTTP or HTTPS address, returned without a trailing slash. */
+export const baseUrl = makeValidator((value) => {
+  if (/^https?:\/\//.test(value) && URL.canParse(value)) return value.replace(/\/+$/, '');
+  throw new EnvError('expected an address that starts with http:// or https://');
+});
+
 const SETTING_SPECS = {
   DATABASE_URL: str(),
   DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
