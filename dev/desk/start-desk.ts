@@ -46,7 +46,7 @@ async function registerAppRoutes(desk: FastifyInstance, app: AppSource | undefin
   }
 }
 
-/** Serves the desk page at `/`, the app at `/app` and the API under `/api`, on loopback only. */
+/** Serves the desk page at `/`, with `/app`, `/api` and the fake provider's `/payments`, on loopback only. */
 export async function startDesk(backend: Backend, port: number, app?: AppSource) {
   const desk = fastify({ forceCloseConnections: true });
 
@@ -75,6 +75,7 @@ export async function startDesk(backend: Backend, port: number, app?: AppSource)
       }),
     },
   });
+  await desk.register(proxy, { upstream: backend.payments.url, prefix: '/payments' });
   await registerAppRoutes(desk, app);
 
   return { url: await desk.listen({ host: '127.0.0.1', port }), stop: () => desk.close() };

@@ -31,7 +31,10 @@ async function startDevelopment(app: string | undefined, deskPort: number): Prom
   console.log(`Open the desk at ${desk.url}`);
 
   if (app === 'phone') {
-    await runPhoneMetro({ EXPO_PUBLIC_API_PORT: String(backend.settings.PORT) });
+    await runPhoneMetro({
+      EXPO_PUBLIC_API_PORT: String(backend.settings.PORT),
+      EXPO_PUBLIC_PAYMENTS_PORT: new URL(backend.payments.url).port,
+    });
     stopDevelopment();
   }
 }

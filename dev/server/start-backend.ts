@@ -5,6 +5,8 @@ import { readSettings, type Environment } from '@vos/server/settings';
 import { startServer } from '@vos/server/start-server';
 import { randomBytes } from 'node:crypto';
 import { createStaffPool, prepareDatabase } from '../database/prepare-database';
+import { createFakePaymentGateway } from '../payments/fake-payment-gateway';
+import { startPaymentService } from '../payments/start-payment-service';
 import { CapturingPushSender } from './capturing-push-sender';
 import { CapturingSmsSender } from './capturing-sms-sender';
 import { startMailServer } from './start-mail-server';
@@ -30,11 +32,13 @@ export async function startBackend(
     ...overrides,
   };
   const settings = readSettings(environment);
+  const payments = await startPaymentService({ host: settings.HOST });
   const services: Services = {
     ...createServices(environment, {
       sms: { ...senders.sms, capture: () => sms },
       push: { ...senders.push, capture: () => push },
     }),
+    paymentGateway: createFakePaymentGateway(payments.url),
     ...serviceOverrides,
   };
 
@@ -44,8 +48,20 @@ export async function startBackend(
 
   async function stop(): Promise<void> {
     await server.stop();
-    await Promise.all([staff.end(), mail.stop()]);
+    await Promise.all([staff.end(), mail.stop(), payments.stop()]);
   }
 
-  return { url: server.url, environment, settings, services, server, staff, sms, push, mail, stop };
+  return {
+    url: server.url,
+    environment,
+    settings,
+    services,
+    server,
+    staff,
+    sms,
+    push,
+    mail,
+    payments,
+    stop,
+  };
 }

@@ -53,6 +53,7 @@ export async function startTestBackend(environment = {}, services = {}) {
     resetStandIns() {
       clock.reset();
       for (const standIn of [backend.sms, backend.push, backend.mail]) standIn.isDown = false;
+      backend.payments.mode = 'up';
     },
 
     async stop() {

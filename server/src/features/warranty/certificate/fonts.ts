@@ -1,0 +1,21 @@
+import { createRequire } from 'node:module';
+
+const FONT_WEIGHTS = { regular: '400Regular', bold: '600SemiBold' };
+
+// Latin, Devanagari, the joiners, dashes, curly quotes and the rupee sign.
+const PRINTABLE_TEXT =
+  /^[\u0020-\u007E\u00A0-\u017F\p{Script=Devanagari}\p{Join_Control}।–—‘’“”₹]*$/u;
+
+export function registerFonts(document: PDFKit.PDFDocument): void {
+  const require = createRequire(import.meta.url);
+  for (const [name, weight] of Object.entries(FONT_WEIGHTS)) {
+    const file = `@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`;
+    document.registerFont(name, require.resolve(file));
+  }
+}
+
+/** Returns `text` as one paragraph, or an empty string if the font would draw boxes for it. */
+export function toPrintableText(text: string): string {
+  const paragraph = text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return PRINTABLE_TEXT.test(paragraph) ? paragraph : '';
+}
