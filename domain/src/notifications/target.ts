@@ -3,6 +3,7 @@ export const NOTIFICATION_SCREENS = [
   'DeliveryTracking',
   'Documents',
   'AppointmentDetail',
+  'WaitingListEntry',
   'RoadsideStatus',
   'VehicleDetail',
   'WarrantyPurchase',

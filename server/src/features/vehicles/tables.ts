@@ -15,4 +15,7 @@ export const vehicles = pgTable('vehicles', {
   odometerKm: integer().notNull().default(0),
   standardWarrantyYears: integer().notNull(),
   standardWarrantyKm: integer().notNull(),
+  odometerReadOn: date().notNull(),
+  lastServiceOn: date().notNull(),
+  lastServiceKm: integer().notNull(),
 });

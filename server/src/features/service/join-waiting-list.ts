@@ -1,0 +1,89 @@
+import { listBookableDays } from '@vos/domain/service/booking-window';
+import { DAY_MS } from '@vos/domain/values/duration';
+import { addDaysToDate, getStartOfIndiaDay } from '@vos/domain/values/india-time';
+import { and, eq, gte, lt, or } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { runTransaction, type Queryable } from '../../db/database';
+import { lockKey } from '../../db/lock';
+import { getOnlyRow } from '../../db/rows';
+import { ApiError, requireFound } from '../../http/api-error';
+import { consumeRateLimit } from '../../http/rate-limit';
+import type { RouteRequest } from '../../http/router';
+import { vehicles } from '../vehicles/tables';
+import { slotHasRoom } from './select-slots';
+import { waitingListEntryFields } from './select-waiting-list-entry';
+import {
+  serviceCentres as centres,
+  serviceSlots as slots,
+  waitingListEntries as entries,
+} from './tables';
+
+type JoinRequest = RouteRequest<'POST /waiting-list-entries'>;
+
+const MAX_ENTRIES_PER_DAY = 30;
+
+async function findExistingEntry(tx: Queryable, { userId, body, idempotencyKey }: JoinRequest) {
+  const isReplay = idempotencyKey ? eq(entries.idempotencyKey, idempotencyKey) : undefined;
+  const isDuplicate = and(
+    eq(entries.vehicleId, body.vehicleId),
+    eq(entries.centreId, body.centreId),
+    eq(entries.day, body.day),
+    entries.isWaiting,
+  );
+  const [entry] = await tx
+    .select(waitingListEntryFields)
+    .from(entries)
+    .where(and(eq(entries.userId, userId), or(isReplay, isDuplicate)));
+  return entry;
+}
+
+async function requireVehicleAndCentre(
+  tx: Queryable,
+  { userId, body }: JoinRequest,
+): Promise<void> {
+  const [vehicle] = await tx
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .innerJoin(centres, eq(centres.id, body.centreId))
+    .where(and(eq(vehicles.id, body.vehicleId), eq(vehicles.userId, userId)))
+    .for('share', { of: vehicles });
+  requireFound(vehicle);
+}
+
+// The locks make a concurrent cancellation wait, so that its trigger finds the new entry.
+async function requireFullDay(tx: Queryable, { body }: JoinRequest): Promise<void> {
+  const daySlots = await tx
+    .select({ hasRoom: slotHasRoom })
+    .from(slots)
+    .where(
+      and(
+        eq(slots.centreId, body.centreId),
+        gte(slots.start, getStartOfIndiaDay(body.day)),
+        lt(slots.start, getStartOfIndiaDay(addDaysToDate(body.day, 1))),
+      ),
+    )
+    .orderBy(slots.start)
+    .for('share');
+  if (daySlots.some(({ hasRoom }) => hasRoom)) throw new ApiError('DAY_HAS_ROOM');
+}
+
+export function joinWaitingList({ db }: Context, request: JoinRequest) {
+  const { userId, body, idempotencyKey, now } = request;
+  const key = `waiting-list:${userId}`;
+
+  return runTransaction(db, async (tx) => {
+    await lockKey(tx, key);
+    const existingEntry = await findExistingEntry(tx, request);
+    if (existingEntry) return existingEntry;
+
+    await requireVehicleAndCentre(tx, request);
+    if (!listBookableDays(now).includes(body.day)) throw new ApiError('OUTSIDE_BOOKING_WINDOW');
+    await requireFullDay(tx, request);
+    await consumeRateLimit(tx, { key, maxCount: MAX_ENTRIES_PER_DAY, windowMs: DAY_MS }, now);
+    return tx
+      .insert(entries)
+      .values({ ...body, userId, idempotencyKey })
+      .returning(waitingListEntryFields)
+      .then(getOnlyRow);
+  });
+}
