@@ -8,7 +8,9 @@ const nodeProject = {
     '^.+\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
   },
   // jest 29 cannot require packages that ship only ES modules.
-  transformIgnorePatterns: ['node_modules/(?!(.*/)?(cookie|content-disposition|expo-server-sdk)/)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(.*/)?(cookie|content-disposition|expo-server-sdk|@noble|fontkit|brotli|dfa|linebreak|unicode-properties|unicode-trie)/)',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/configure-fast-check.ts'],
 };
 

@@ -19,9 +19,11 @@ const ROUTES_OUTSIDE_CONTRACT = [
   'GET /health/ready',
 ];
 
-const servedRoutes = [];
+const routesByServer = new Map();
 function recordRoutes({ fastify }) {
-  fastify.addHook('onRoute', ({ method, url }) => servedRoutes.push(`${method} ${url}`));
+  const routes = [];
+  routesByServer.set(fastify.server, routes);
+  fastify.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
 }
 beforeAll(() => subscribe('fastify.initialization', recordRoutes));
 afterAll(() => void unsubscribe('fastify.initialization', recordRoutes));
@@ -46,6 +48,7 @@ function callWithToken(name, token) {
 }
 
 test('the server serves no route that this file does not walk', () => {
+  const servedRoutes = routesByServer.get(backend.server.app.server);
   const routes = servedRoutes.filter((name) => !ROUTES_OUTSIDE_CONTRACT.includes(name));
 
   expect(routes.sort()).toEqual(Object.keys(contract).sort());

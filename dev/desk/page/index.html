@@ -8,11 +8,7 @@
     <link rel="stylesheet" href="/desk/page.css" />
   </head>
   <body>
-    <iframe
-      title="Phone"
-      src="/app"
-      allow="geolocation; camera; web-share; clipboard-write"
-    ></iframe>
+    <iframe title="Phone" src="/app" allow="geolocation; camera"></iframe>
     <main id="desk"></main>
     <script src="/desk/page.js"></script>
   </body>
