@@ -1,3 +1,24 @@
 import type { Feature } from '../../feature';
+import { requireFound } from '../../http/api-error';
+import { cancelRequest } from './cancel-request';
+import { eraseOldLocations } from './erase-old-locations';
+import { requestHelp } from './request-help';
+import { selectRequest } from './select-requests';
 
-export const roadsideFeature: Feature = {};
+export const roadsideFeature: Feature = {
+  registerRoutes(router, context) {
+    router.addRoute('POST /roadside-requests', (request) => requestHelp(context, request));
+    router.addRead('GET /roadside-requests/:id', selectRequest, requireFound);
+    router.addRoute('POST /roadside-requests/:id/cancel', (request) =>
+      cancelRequest(context, request),
+    );
+  },
+
+  createTasks: (context) => ({ erase_roadside_locations: () => eraseOldLocations(context) }),
+  // 11:00 in India, since cancelling a forgotten request sends an urgent push.
+  schedules: [{ task: 'erase_roadside_locations', match: '30 5 * * *' }],
+
+  staffGrants: {
+    roadside_requests: ['SELECT', 'UPDATE (status, eta_min, responder_name, responder_phone)'],
+  },
+};
