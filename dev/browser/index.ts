@@ -2,6 +2,7 @@ import { phoneDevice } from '@vos/mobile/src/adapters/phone-device';
 import { phoneLocator } from '@vos/mobile/src/adapters/phone-locator';
 import { phoneNetwork } from '@vos/mobile/src/adapters/phone-network';
 import { startApp } from '@vos/mobile/src/shell/start-app';
+import { createFakePaymentProvider } from '../payments/fake-payment-provider';
 import { browserCalendar } from '../stand-ins/browser-calendar';
 import { browserCamera, browserImageEditor } from '../stand-ins/browser-camera';
 import { browserFileSharer } from '../stand-ins/browser-file-sharer';
@@ -24,4 +25,5 @@ startApp({
   calendar: browserCalendar,
   fileSharer: browserFileSharer,
   MapView: BrowserMap,
+  paymentProvider: createFakePaymentProvider(`${location.origin}/payments`),
 });

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@vos/domain/values/duration';
 import type { Payment } from '@vos/domain/warranty/settlement';
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 // Longer than the app polls, so that "Payment status pending" can be seen.
 const LATE_CAPTURE_DELAY_MS = 90 * SECOND_MS;
@@ -30,7 +30,7 @@ export class Ledger {
     if (this.payments.has(charge.purchaseId)) return;
     this.payments.set(charge.purchaseId, {
       ...charge,
-      id: `pay_${randomUUID()}`,
+      id: `pay_${randomBytes(7).toString('hex')}`,
       isRefunded: false,
     });
   }

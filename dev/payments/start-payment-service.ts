@@ -1,25 +1,24 @@
-import { Type, type Static } from '@sinclair/typebox';
-import { Id, Paise, StringEnum } from '@vos/domain/http/schemas';
+import { Id, Paise, StringEnum, Text } from '@vos/domain/http/schemas';
 import { SECOND_MS } from '@vos/domain/values/duration';
 import fastify, { type FastifyInstance } from 'fastify';
 import { setTimeout } from 'node:timers/promises';
-import { Ledger } from './ledger';
+import { Ledger, type Charge } from './ledger';
 import { findCardName } from './test-cards';
 
 // Longer than the timeouts of the server and the phone.
 const SLOW_RESPONSE_DELAY_MS = 15 * SECOND_MS;
 
-const ChargeBody = Type.Object({
-  purchaseId: Id,
-  amount: Paise,
-  currency: Type.String(),
-  cardNumber: Type.String(),
-});
-
 /** `slow` carries a request out and delays its response. `down` answers 503 and does nothing. */
-const ModeBody = Type.Object({ mode: StringEnum(['up', 'slow', 'down']) });
+const MODES = ['up', 'slow', 'down'] as const;
 
-type ServiceState = Static<typeof ModeBody> & { ledger: Ledger };
+interface ServiceState {
+  mode: (typeof MODES)[number];
+  ledger: Ledger;
+}
+
+function requireBody(properties: Record<string, object>) {
+  return { schema: { body: { type: 'object', properties, required: Object.keys(properties) } } };
+}
 
 function registerProviderRoutes(app: FastifyInstance, state: ServiceState): void {
   const { ledger } = state;
@@ -31,9 +30,14 @@ function registerProviderRoutes(app: FastifyInstance, state: ServiceState): void
     if (state.mode === 'slow') await setTimeout(SLOW_RESPONSE_DELAY_MS, undefined, { ref: false });
   });
 
-  app.post<{ Body: Static<typeof ChargeBody> }>(
+  app.post<{ Body: Charge & { cardNumber: string } }>(
     '/charges',
-    { schema: { body: ChargeBody } },
+    requireBody({
+      purchaseId: Id,
+      amount: Paise,
+      currency: Text(3),
+      cardNumber: { type: 'string' },
+    }),
     ({ body: { cardNumber, ...charge } }, reply) => {
       switch (findCardName(cardNumber)) {
         case 'approved':
@@ -61,9 +65,9 @@ function registerProviderRoutes(app: FastifyInstance, state: ServiceState): void
 /** For a test or benchmark in another process. These routes answer in every mode. */
 function registerControlRoutes(app: FastifyInstance, state: ServiceState): void {
   app.get('/control/ledger', () => state.ledger.listPayments());
-  app.put<{ Body: Static<typeof ModeBody> }>(
+  app.put<{ Body: Pick<ServiceState, 'mode'> }>(
     '/control/mode',
-    { schema: { body: ModeBody } },
+    requireBody({ mode: StringEnum(MODES) }),
     ({ body }, reply) => {
       state.mode = body.mode;
       return reply.code(204).send();

@@ -1,8 +1,14 @@
 import { createPhoneServices } from '@vos/mobile/src/adapters/create-phone-services';
 import { startApp } from '@vos/mobile/src/shell/start-app';
 import Constants from 'expo-constants';
+import { createFakePaymentProvider } from '../payments/fake-payment-provider';
 
 // The backend runs on the computer that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? ''}`);
 
-startApp(createPhoneServices(`http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? ''}`));
+const buildUrl = (port = '') => `http://${hostname}:${port}`;
+
+startApp({
+  ...createPhoneServices(buildUrl(process.env.EXPO_PUBLIC_API_PORT)),
+  paymentProvider: createFakePaymentProvider(buildUrl(process.env.EXPO_PUBLIC_PAYMENTS_PORT)),
+});

@@ -77,3 +77,16 @@ export function runSettlementJob(backend, delayMs = 60_000) {
   backend.clock.advanceBy(delayMs);
   return backend.runTask('settle_warranty_purchases');
 }
+
+export function updatePlan(backend, plan, assignments) {
+  return backend.staff.query(`UPDATE warranty_plans SET ${assignments} WHERE id = $1`, [plan.id]);
+}
+
+/** The vehicle's rows as staff read them, oldest first. */
+export async function listPurchases(backend, vehicle) {
+  const { rows } = await backend.staff.query(
+    'SELECT * FROM warranty_purchases WHERE vehicle_id = $1 ORDER BY created_at',
+    [vehicle.id],
+  );
+  return rows;
+}
