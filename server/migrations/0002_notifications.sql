@@ -9,6 +9,7 @@ CREATE TABLE notifications (
   read_at timestamptz
 );
 CREATE INDEX ON notifications (user_id, created_at);
+CREATE INDEX notifications_unread_idx ON notifications (user_id) WHERE read_at IS NULL;
 
 -- Does nothing for an unlinked record, or in a transaction that set app.bulk_import.
 CREATE FUNCTION notify_customer(

@@ -3,7 +3,7 @@ import type { Endpoints } from '../http/endpoint';
 import { Id, Nullable, StringEnum, Text, Timestamp } from '../http/schemas';
 import { NOTIFICATION_CATEGORIES } from '../notifications/categories';
 import { LANGUAGES } from '../values/language';
-import { MAX_NAME_LENGTH } from '../values/limits';
+import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH } from '../values/limits';
 
 const preferenceFields = {
   name: Text(MAX_NAME_LENGTH),
@@ -27,4 +27,30 @@ export const profileContract = {
     body: Type.Partial(Type.Object(preferenceFields)),
     response: User,
   },
+  'POST /me/email/code': {
+    summary: 'Send a one-time code to an e-mail address',
+    body: Type.Object({ email: Text(MAX_EMAIL_LENGTH) }),
+    response: Type.Object({ email: Type.String(), resendAfterSeconds: Type.Integer() }),
+    errors: [
+      'EMAIL_INVALID',
+      'EMAIL_UNAVAILABLE',
+      'RESEND_TOO_SOON',
+      'TOO_MANY_CODES',
+      'RATE_LIMITED',
+      'CODE_NOT_SENT',
+    ],
+  },
+  'POST /me/email': {
+    summary: 'Confirm an e-mail address with its code, and store it',
+    body: Type.Object({ email: Text(MAX_EMAIL_LENGTH), code: Text(MAX_REFERENCE_LENGTH) }),
+    response: User,
+    errors: [
+      'EMAIL_INVALID',
+      'CODE_MALFORMED',
+      'CODE_INCORRECT',
+      'CODE_EXPIRED',
+      'CODE_ATTEMPTS_EXHAUSTED',
+    ],
+  },
+  'DELETE /me/email': { summary: 'Remove the e-mail address', response: User },
 } satisfies Endpoints;
