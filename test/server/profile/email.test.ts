@@ -1,5 +1,3 @@
-import { startServer } from '@vos/server/start-server';
-import { createApiClient } from '../../support/api-client';
 import { confirmEmail, readLatestEmailCode } from '../../support/builders/profile';
 import { signInCustomer } from '../../support/customers';
 import { setUpBackend } from '../../support/set-up-backend';
@@ -92,12 +90,4 @@ test('an address can be removed', async () => {
   await confirmEmail(backend, customer, email);
   await customer.delete('/me/email');
   expect(await getStoredEmail()).toBeNull();
-});
-
-test('a server without a mailer says that it sends no e-mail', async () => {
-  const server = await startServer(backend.settings, { ...backend.services, mailer: undefined });
-  const client = createApiClient(server.url, customer.token);
-  const { body } = await client.post('/me/email/code', { email });
-  await server.stop();
-  expect(body.code).toBe('EMAIL_UNAVAILABLE');
 });

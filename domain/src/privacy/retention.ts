@@ -1,0 +1,1 @@
+export const CRASH_REPORT_RETENTION_DAYS = 30;
