@@ -6,7 +6,7 @@ import { ignoreError } from '../lib/ignore-error';
 import type { DeviceStore } from '../storage/device-state';
 import { buildRequest, type RequestInput, type RequestParts } from './build-request';
 import type { ConnectionStore } from './connection';
-import { ApiFailure, isServerUnreachable } from './failure';
+import { ApiFailure, isServerUnreachable, type FailureCode } from './failure';
 import { sendJson } from './send-json';
 import type { RawResponse, Transport } from './transport';
 
@@ -29,6 +29,7 @@ export interface ApiEnvironment {
   baseUrl: string;
   connection: ConnectionStore;
   deviceStore: DeviceStore;
+  onFailure?: (name: RouteName, code: FailureCode) => void;
 }
 
 export interface Credentials {
@@ -52,7 +53,7 @@ function updateClockOffset(deviceStore: DeviceStore, serverTime: number): void {
 }
 
 export function createApiClient(
-  { baseUrl, connection, deviceStore }: ApiEnvironment,
+  { baseUrl, connection, deviceStore, onFailure }: ApiEnvironment,
   credentials?: Credentials,
 ): ApiClient {
   return {
@@ -67,9 +68,11 @@ export function createApiClient(
       if (response?.serverTime) updateClockOffset(deviceStore, Number(response.serverTime));
       // Only a signed-in call needs the database, so only it shows that the server works.
       if (credentials) connection.setState({ isServerReachable: !isServerUnreachable(failure) });
-      if (failure?.code === 'UNAUTHENTICATED') credentials?.onUnauthenticated();
-      if (failure) throw failure;
-      return response?.body as ResultOf<typeof name>;
+      if (!failure) return response?.body as ResultOf<typeof name>;
+
+      onFailure?.(name, failure.code);
+      if (failure.code === 'UNAUTHENTICATED') credentials?.onUnauthenticated();
+      throw failure;
     },
   };
 }

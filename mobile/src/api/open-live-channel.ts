@@ -24,7 +24,7 @@ function getReconnectDelay(failureCount: number): number {
 export function openLiveChannel(
   { baseUrl, connection }: ApiEnvironment,
   { token, onUnauthenticated }: Credentials,
-  onChange: (topic?: Topic) => void,
+  onChange: (topic?: Topic, id?: string) => void,
 ): () => void {
   let socket: WebSocket;
   let timer: ReturnType<typeof setTimeout>;
@@ -47,7 +47,7 @@ export function openLiveChannel(
     // Hints do not postpone the ping, because the server drops a client that stays silent.
     if (message.type !== 'change')
       resetTimer(() => sendMessage({ type: 'ping' }), PING_INTERVAL_MS);
-    if (message.type === 'change') onChange(message.topic);
+    if (message.type === 'change') onChange(message.topic, message.id);
     if (message.type === 'resync') onChange();
   }
 

@@ -65,7 +65,7 @@ export async function loadQueryClient(files: FileStore): Promise<QueryClient> {
       },
     }),
   };
-  await persistQueryClientRestore(persistence).catch(ignoreError);
+  await persistQueryClientRestore(persistence).catch(() => queryClient.clear());
   await queryClient.invalidateQueries();
   persistQueryClientSubscribe(persistence);
   return queryClient;

@@ -49,10 +49,16 @@ export function startSync(
   environment: ApiEnvironment,
   credentials: Credentials,
   queryClient: QueryClient,
+  onNotification: (id: string) => void,
 ): () => void {
   const { connection } = environment;
   const refreshTopic = (topic?: Topic) => void refreshQueries(queryClient, topic);
   let stopFunctions: (() => void)[] = [];
+
+  function handleChange(topic?: Topic, id?: string): void {
+    refreshTopic(topic);
+    if (topic === 'notification' && id) onNotification(id);
+  }
 
   function pauseSync(): void {
     for (const stop of stopFunctions.splice(0)) stop();
@@ -60,7 +66,7 @@ export function startSync(
 
   function resumeSync(): void {
     stopFunctions = [
-      openLiveChannel(environment, credentials, refreshTopic),
+      openLiveChannel(environment, credentials, handleChange),
       startProbing(environment, credentials, refreshTopic),
     ];
   }

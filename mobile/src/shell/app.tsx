@@ -1,32 +1,36 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import { VersionGate } from '../features/app-config/version-gate';
 import { SignInFlow } from '../features/auth/sign-in-flow';
-import { ignoreError } from '../lib/ignore-error';
+import { CrashScreen } from '../features/crash-reports/crash-screen';
+import { PrivacyNoticeButton } from '../features/privacy/privacy-notice';
 import { AppProviders } from './app-providers';
+import { handleCrash } from './handle-crash';
 import type { Runtime } from './load-runtime';
-import { RootNavigator } from './root-navigator';
-import { SessionProviders } from './session-providers';
+import { SignedInApp } from './signed-in-app';
 import { usePendingTarget } from './use-pending-target';
+import { watchConnection } from './watch-connection';
 
-function AppContent({ runtime: { services, environment, sessionManager } }: { runtime: Runtime }) {
-  const session = useStore(sessionManager.store, (state) => state.session);
+function AppContent({ runtime }: { runtime: Runtime }) {
+  const session = useStore(runtime.sessionManager.store, (state) => state.session);
+  // Outside the error boundary, so that a retry does not follow the launching link again.
   const pendingTarget = usePendingTarget();
+  useEffect(() => watchConnection(runtime), [runtime]);
 
-  useEffect(
-    () =>
-      services.network.subscribeToState((hasNetwork) => {
-        environment.connection.setState({ hasNetwork });
-        if (hasNetwork) sessionManager.revokeTokens().catch(ignoreError);
-      }),
-    [services, environment, sessionManager],
-  );
-
-  if (!session) return <SignInFlow />;
   return (
-    <SessionProviders session={session} environment={environment}>
-      <RootNavigator {...pendingTarget} />
-    </SessionProviders>
+    <ErrorBoundary
+      FallbackComponent={CrashScreen}
+      onError={(error) => void handleCrash(runtime, error)}
+    >
+      <VersionGate>
+        {session ? (
+          <SignedInApp session={session} environment={runtime.environment} {...pendingTarget} />
+        ) : (
+          <SignInFlow privacyLink={<PrivacyNoticeButton />} />
+        )}
+      </VersionGate>
+    </ErrorBoundary>
   );
 }
 
@@ -38,9 +42,7 @@ export function App({ runtimePromise }: { runtimePromise: Promise<Runtime> }) {
 
   return (
     <AppProviders runtime={runtime}>
-      <VersionGate>
-        <AppContent runtime={runtime} />
-      </VersionGate>
+      <AppContent runtime={runtime} />
     </AppProviders>
   );
 }

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { bookingDetailScreens } from '../features/booking-detail/screens';
 import { bookingScreens } from '../features/bookings/screens';
+import { useCrashReporter } from '../features/crash-reports/crash-reporter';
 import { documentScreens } from '../features/documents/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { privacyScreens } from '../features/privacy/screens';
@@ -39,16 +40,22 @@ const Navigation = createStaticNavigation(
   }),
 );
 
-export function RootNavigator({ target, clearTarget }: PendingTarget) {
+export function RootNavigator({ target, setTarget }: PendingTarget) {
   const colors = useColors();
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
+  const { addTrailEntry } = useCrashReporter();
 
   useEffect(() => {
     if (!isReady || !target) return;
     navigationRef.navigate(target.screen, { id: target.id });
-    clearTarget();
-  }, [isReady, target, clearTarget, navigationRef]);
+    setTarget(undefined);
+  }, [isReady, target, setTarget, navigationRef]);
+
+  function recordScreen(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route) addTrailEntry(route.name);
+  }
 
   const themeColors = {
     primary: colors.accent,
@@ -62,7 +69,11 @@ export function RootNavigator({ target, clearTarget }: PendingTarget) {
     <Navigation
       ref={navigationRef}
       theme={{ ...DefaultTheme, colors: themeColors }}
-      onReady={() => setIsReady(true)}
+      onReady={() => {
+        setIsReady(true);
+        recordScreen();
+      }}
+      onStateChange={recordScreen}
     />
   );
 }

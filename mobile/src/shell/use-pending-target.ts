@@ -3,12 +3,12 @@ import {
   parseNotificationTarget,
   type NotificationTarget,
 } from '@vos/domain/notifications/target';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../ports/services';
 
 export interface PendingTarget {
   target: NotificationTarget | undefined;
-  clearTarget: () => void;
+  setTarget: (target: NotificationTarget | undefined) => void;
 }
 
 /** Holds the screen that a push or a deep link asks for until the customer is signed in. */
@@ -22,5 +22,5 @@ export function usePendingTarget(): PendingTarget {
     [launcher],
   );
 
-  return { target, clearTarget: useCallback(() => setTarget(undefined), []) };
+  return { target, setTarget };
 }

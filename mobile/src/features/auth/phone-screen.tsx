@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { errors } from '@vos/domain/errors';
 import { maker } from '@vos/domain/maker';
 import { parseIndianMobile } from '@vos/domain/values/phone';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { useStore } from 'zustand';
@@ -21,17 +22,17 @@ import { useSessionManager } from './session-manager';
 import { SignInFailure } from './sign-in-failure';
 import { authStrings } from './strings';
 
-export function PhoneScreen({
-  initialPhone,
-  onSent,
-}: {
+interface PhoneScreenProps {
   initialPhone: string;
+  privacyLink: ReactNode;
   onSent: (sentCode: SentCode) => void;
-}) {
+}
+
+export function PhoneScreen({ initialPhone, privacyLink, onSent }: PhoneScreenProps) {
   const t = useStrings(authStrings);
   const expiredText = useStrings(errors.UNAUTHENTICATED);
   const deviceStore = useDeviceStore();
-  const hasExpired = useStore(useSessionManager().store, (state) => state.hasExpired);
+  const endReason = useStore(useSessionManager().store, (state) => state.endReason);
   const requestCode = useRequestCode(onSent);
 
   const schema = object({
@@ -51,7 +52,8 @@ export function PhoneScreen({
         </>
       }
     >
-      {hasExpired && <Notice tone="warning" text={expiredText} />}
+      {endReason === 'expired' && <Notice tone="warning" text={expiredText} />}
+      {endReason === 'accountDeleted' && <Notice tone="success" text={t('accountDeleted')} />}
       <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
         <CarPicture bodyStyle="SUV" colour={Object.keys(maker.paints)[0] ?? ''} />
         <Text variant="display" role="heading">
@@ -74,6 +76,7 @@ export function PhoneScreen({
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
+      {privacyLink}
     </Screen>
   );
 }

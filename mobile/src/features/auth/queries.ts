@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { SECOND_MS } from '@vos/domain/values/duration';
 import { useApi } from '../../api/context';
-import { ApiFailure } from '../../api/failure';
 import { useLanguage } from '../../i18n/use-strings';
+import { readResendTime } from './read-resend-time';
 import { useSessionManager } from './session-manager';
 
 export interface SentCode {
@@ -14,23 +13,10 @@ export interface SentCode {
 export function useRequestCode(onSent: (sentCode: SentCode) => void) {
   const api = useApi();
   const language = useLanguage();
-
-  async function requestCode(phone: string): Promise<number> {
-    try {
-      return (await api.callRoute('POST /auth/code', { body: { phone, language } }))
-        .resendAfterSeconds;
-    } catch (error) {
-      // The previous code is still on its way, as after a lost reply, so the customer can enter it.
-      if (error instanceof ApiFailure && error.code === 'RESEND_TOO_SOON')
-        return error.extensions.retryAfterSeconds ?? 0;
-      throw error;
-    }
-  }
-
   return useMutation({
-    mutationFn: requestCode,
-    onSuccess: (waitSeconds, phone) =>
-      onSent({ phone, resendTime: Date.now() + waitSeconds * SECOND_MS }),
+    mutationFn: (phone: string) =>
+      readResendTime(api.callRoute('POST /auth/code', { body: { phone, language } })),
+    onSuccess: (resendTime, phone) => onSent({ phone, resendTime }),
   });
 }
 

@@ -26,8 +26,8 @@ export interface Session {
 
 interface SessionState {
   session: Session | undefined;
-  /** The server ended the last session; the customer did not sign out. */
-  hasExpired: boolean;
+  /** Why the last session ended, unless the customer signed out. */
+  endReason: 'expired' | 'accountDeleted' | undefined;
 }
 
 export type SessionManager = Awaited<ReturnType<typeof loadSessionManager>>;
@@ -35,17 +35,28 @@ export type SessionManager = Awaited<ReturnType<typeof loadSessionManager>>;
 /** Restores the stored session, if any, without a request. */
 export async function loadSessionManager(services: AppServices, environment: ApiEnvironment) {
   const storage = createSessionStorage(services);
-  const store = createStore<SessionState>(() => ({ session: undefined, hasExpired: false }));
+  const store = createStore<SessionState>(() => ({ session: undefined, endReason: undefined }));
+
+  /** Erases from the phone all that is this customer's, except queued photos after an expiry. */
+  async function closeSession(userId: string, endReason: SessionState['endReason']) {
+    const directory = getCustomerDirectory(userId);
+    store.setState({ session: undefined, endReason });
+    await Promise.allSettled([
+      storage.deleteSession(),
+      endReason === 'expired'
+        ? services.files.deleteFile(`${directory}/${CACHE_PATH}`)
+        : services.files.deleteDirectory(directory),
+      services.fileSharer.deleteSharedFiles(),
+      services.push.dismissNotifications(),
+    ]);
+  }
 
   async function openSession({ token, userId }: StoredSession): Promise<void> {
     const isCurrent = () => store.getState().session?.credentials.token === token;
     const files = openCustomerFiles(services.files, userId, isCurrent);
 
-    /** Drops the cache, and keeps queued photos for this customer's next sign-in. */
     function expireSession(): void {
-      if (!isCurrent()) return;
-      store.setState({ session: undefined, hasExpired: true });
-      Promise.all([storage.deleteSession(), files.deleteFile(CACHE_PATH)]).catch(ignoreError);
+      if (isCurrent()) void closeSession(userId, 'expired');
     }
 
     const credentials = { token, onUnauthenticated: expireSession };
@@ -53,7 +64,7 @@ export async function loadSessionManager(services: AppServices, environment: Api
     const queryClient = await loadQueryClient(files);
     store.setState({
       session: { userId, credentials, api, files, queryClient },
-      hasExpired: false,
+      endReason: undefined,
     });
   }
 
@@ -65,11 +76,9 @@ export async function loadSessionManager(services: AppServices, environment: Api
   /** Ends on the server the sessions that were signed out here, which also stops their pushes. */
   async function revokeTokens(): Promise<void> {
     for (const token of await storage.readUnrevokedTokens()) {
+      const api = createApiClient(environment, { token, onUnauthenticated: ignoreError });
       try {
-        await createApiClient(environment, { token, onUnauthenticated: ignoreError }).callRoute(
-          'DELETE /auth/session',
-          {},
-        );
+        await api.callRoute('DELETE /auth/session', {});
       } catch (error) {
         if (getFailureCode(error) !== 'UNAUTHENTICATED') return;
       }
@@ -82,23 +91,38 @@ export async function loadSessionManager(services: AppServices, environment: Api
   async function signOut(): Promise<void> {
     const { session } = store.getState();
     if (!session) return;
-    await storage.writeUnrevokedTokens([
-      ...(await storage.readUnrevokedTokens()),
-      session.credentials.token,
-    ]);
-    await storage.deleteSession();
-    store.setState({ session: undefined, hasExpired: false });
-    await Promise.allSettled([
-      services.files.deleteDirectory(getCustomerDirectory(session.userId)),
-      services.fileSharer.deleteSharedFiles(),
-      services.push.dismissNotifications(),
-      revokeTokens(),
-    ]);
+    const tokens = await storage.readUnrevokedTokens();
+    // A full disk must not keep the customer signed in.
+    await storage.writeUnrevokedTokens([...tokens, session.credentials.token]).catch(ignoreError);
+    await closeSession(session.userId, undefined);
+    await revokeTokens().catch(ignoreError);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    // Read first: the deletion closes the socket, which can expire the session before the reply.
+    const { session } = store.getState();
+    if (!session) return;
+    try {
+      await session.api.callRoute('DELETE /me', {});
+    } catch (error) {
+      // A retry after a lost reply gets 401, and the photos of a deleted account must not stay.
+      if (getFailureCode(error) === 'UNAUTHENTICATED')
+        await services.files.deleteDirectory(getCustomerDirectory(session.userId));
+      throw error;
+    }
+    await closeSession(session.userId, 'accountDeleted');
+  }
+
+  /** Empties the signed-in customer's query cache, in memory and in storage. */
+  async function clearCache(): Promise<void> {
+    const { session } = store.getState();
+    session?.queryClient.clear();
+    await session?.files.deleteFile(CACHE_PATH);
   }
 
   const storedSession = await storage.readSession().catch(ignoreError);
   if (storedSession) await openSession(storedSession);
-  return { store, signIn, signOut, revokeTokens };
+  return { store, signIn, signOut, deleteAccount, revokeTokens, clearCache };
 }
 
 export const [SessionManagerContext, useSessionManager] =

@@ -1,12 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useCrashReporter } from '../crash-reports/crash-reporter';
 import { CodeScreen } from './code-screen';
 import { PhoneScreen } from './phone-screen';
 import type { SentCode } from './queries';
 
-export function SignInFlow() {
+export function SignInFlow({ privacyLink }: { privacyLink: ReactNode }) {
   const [sentCode, setSentCode] = useState<SentCode>();
   const [previousPhone, setPreviousPhone] = useState('');
-  if (!sentCode) return <PhoneScreen initialPhone={previousPhone} onSent={setSentCode} />;
+  const { addTrailEntry } = useCrashReporter();
+  useEffect(() => addTrailEntry(sentCode ? 'SignInCode' : 'SignIn'), [addTrailEntry, sentCode]);
+  if (!sentCode)
+    return (
+      <PhoneScreen initialPhone={previousPhone} privacyLink={privacyLink} onSent={setSentCode} />
+    );
 
   return (
     <CodeScreen

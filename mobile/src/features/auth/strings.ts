@@ -16,6 +16,7 @@ export const authStrings = defineStrings({
     attemptsLeft_other: '{{count}} tries left.',
     noAttemptsLeft: 'No tries left. Ask for a new code.',
     unreachable: "Can't sign in now, retry",
+    accountDeleted: 'Your account has been deleted.',
   },
   hi: {
     welcome: 'बुकिंग से हर सफ़र तक',
@@ -32,5 +33,6 @@ export const authStrings = defineStrings({
     attemptsLeft_other: '{{count}} कोशिशें बाकी हैं।',
     noAttemptsLeft: 'कोई कोशिश बाकी नहीं है। नया कोड माँगें।',
     unreachable: 'अभी साइन इन नहीं हो पा रहा, फिर से कोशिश करें',
+    accountDeleted: 'आपका खाता मिटा दिया गया है।',
   },
 });

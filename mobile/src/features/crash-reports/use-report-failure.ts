@@ -1,6 +1,6 @@
-type FailureKind = 'UPLOAD_FAILED' | 'PAYMENT_FAILED';
+import { useCrashReporter } from './crash-reporter';
 
 /** Returns a function that reports a failure by its error code, such as `NO_RESPONSE`. */
-export function useReportFailure(): (kind: FailureKind, code: string) => void {
-  return () => undefined;
+export function useReportFailure() {
+  return useCrashReporter().reportFailure;
 }
