@@ -2,9 +2,9 @@ import { ConfigurationError } from '@vos/server/settings';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { findFreePort } from './find-free-port';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -15,14 +15,6 @@ export const EXPO_OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 function spawnExpo(
   project: 'browser' | 'phone',
