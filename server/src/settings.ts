@@ -1,39 +1,40 @@
-import { cleanEnv, EnvError, host, makeValidator, str, url, type CleanedEnv } from 'envalid';
+import { maker } from '@vos/domain/maker';
+import { cleanEnv, host, str, type CleanedEnv } from 'envalid';
+import {
+  addressRanges,
+  phoneNumber,
+  port,
+  positiveInteger,
+  postgresUrl,
+  secret,
+  smtpUrl,
+  version,
+} from './setting-validators';
+
+export { port };
 
 export type Environment = Record<string, string | undefined>;
 
-/** A start-up failure whose message tells the operator what to change. */
+/** A failure whose message tells the operator what to change. */
 export class ConfigurationError extends Error {}
 
-const MIN_SECRET_LENGTH = 32;
+export const DATABASE_SETTING_SPECS = {
+  DATABASE_URL: postgresUrl(),
+  DATABASE_DIRECT_URL: postgresUrl({ default: undefined }),
+};
 
-const secret = makeValidator((value) => {
-  if (value.length >= MIN_SECRET_LENGTH) return value;
-  throw new EnvError(`expected at least ${MIN_SECRET_LENGTH} characters`);
-});
-
-const positiveInteger = makeValidator((value) => {
-  if (/^[1-9]\d{0,8}$/.test(value)) return Number(value);
-  throw new EnvError(`expected a positive integer, received "${value}"`);
-});
-
-/** Unlike envalid's own, accepts 0, which selects any free port. */
-export const port = makeValidator((value) => {
-  if (/^\d+$/.test(value) && Number(value) <= 65_535) return Number(value);
-  throw new EnvError(`expected a port from 0 to 65535, received "${value}"`);
-});
-
-/** An HTTP or HTTPS address, returned without a trailing slash. */
-export const baseUrl = makeValidator((value) => {
-  if (/^https?:\/\//.test(value) && URL.canParse(value)) return value.replace(/\/+$/, '');
-  throw new EnvError('expected an address that starts with http:// or https://');
-});
-
-const SETTING_SPECS = {
-  DATABASE_URL: str(),
+export const SETTING_SPECS = {
+  ...DATABASE_SETTING_SPECS,
   DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
+  MAX_QUEUED_QUERIES: positiveInteger({ default: 1000 }),
+  STATEMENT_TIMEOUT_MS: positiveInteger({ default: 8000 }),
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 3000 }),
+  TRUSTED_PROXIES: addressRanges({ default: undefined }),
+  REQUEST_IDLE_TIMEOUT_MS: positiveInteger({ default: 30_000 }),
+  STOP_TIMEOUT_MS: positiveInteger({ default: 20_000 }),
+  METRICS_HOST: host({ default: '127.0.0.1' }),
+  METRICS_PORT: port({ default: undefined }),
   LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
   FILES_DIR: str(),
   CODE_HASH_KEY: secret(),
@@ -42,8 +43,9 @@ const SETTING_SPECS = {
   CODES_PER_HOUR: positiveInteger({ default: 20_000 }),
   SMS_SENDER: str(),
   PUSH_SENDER: str({ default: undefined }),
-  SMTP_URL: url({ default: undefined }),
-  MINIMUM_APP_VERSION: str({ default: '1.0.0' }),
+  SMTP_URL: smtpUrl({ default: undefined }),
+  HELPLINE: phoneNumber({ default: maker.helpline }),
+  MINIMUM_APP_VERSION: version({ default: '1.0.0' }),
 };
 
 export type Settings = CleanedEnv<typeof SETTING_SPECS>;
@@ -63,4 +65,9 @@ export function parseEnvironment<Specs>(environment: Environment, specs: Specs):
 
 export function readSettings(environment: Environment): Settings {
   return parseEnvironment(environment, SETTING_SPECS);
+}
+
+/** The URL for LISTEN and session locks, which a transaction pooler does not support. */
+export function getDirectDatabaseUrl(settings: CleanedEnv<typeof DATABASE_SETTING_SPECS>): string {
+  return settings.DATABASE_DIRECT_URL ?? settings.DATABASE_URL;
 }

@@ -1,6 +1,7 @@
 import { str } from 'envalid';
 import type { SmsSender } from '../ports/sms-sender';
-import { baseUrl, parseEnvironment, type Environment } from '../settings';
+import { httpUrl } from '../setting-validators';
+import { parseEnvironment, type Environment } from '../settings';
 import { postToSmsProvider } from './post-to-sms-provider';
 import { ProviderError } from './provider-error';
 
@@ -8,7 +9,7 @@ export const MSG91_SETTING_SPECS = {
   MSG91_AUTH_KEY: str(),
   MSG91_TEMPLATE_ID_EN: str(),
   MSG91_TEMPLATE_ID_HI: str(),
-  MSG91_BASE_URL: baseUrl({ default: 'https://control.msg91.com' }),
+  MSG91_BASE_URL: httpUrl({ default: 'https://control.msg91.com' }),
 };
 
 export function createMsg91SmsSender(environment: Environment): SmsSender {

@@ -1,13 +1,16 @@
 import { SECOND_MS } from '@vos/domain/values/duration';
-import { str, url } from 'envalid';
+import { str } from 'envalid';
 import { createTransport } from 'nodemailer';
 import type { Mailer } from '../ports/mailer';
+import { smtpUrl } from '../setting-validators';
 import { parseEnvironment, type Environment } from '../settings';
+
+export const SMTP_SETTING_SPECS = { SMTP_URL: smtpUrl(), MAIL_FROM: str() };
 
 const TIMEOUT_MS = 8 * SECOND_MS;
 
 export function createSmtpMailer(environment: Environment): Mailer {
-  const settings = parseEnvironment(environment, { SMTP_URL: url(), MAIL_FROM: str() });
+  const settings = parseEnvironment(environment, SMTP_SETTING_SPECS);
   const transport = createTransport({
     url: settings.SMTP_URL,
     connectionTimeout: TIMEOUT_MS,

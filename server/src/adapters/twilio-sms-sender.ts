@@ -2,7 +2,8 @@ import { CODE_LIFETIME_MS } from '@vos/domain/auth/one-time-code';
 import { SECOND_MS } from '@vos/domain/values/duration';
 import { str } from 'envalid';
 import type { SmsSender } from '../ports/sms-sender';
-import { baseUrl, parseEnvironment, type Environment } from '../settings';
+import { httpUrl } from '../setting-validators';
+import { parseEnvironment, type Environment } from '../settings';
 import { postToSmsProvider } from './post-to-sms-provider';
 import { ProviderError } from './provider-error';
 import { formatSignInSms } from './sign-in-sms-text';
@@ -11,7 +12,7 @@ export const TWILIO_SETTING_SPECS = {
   TWILIO_ACCOUNT_SID: str(),
   TWILIO_AUTH_TOKEN: str(),
   TWILIO_FROM: str(),
-  TWILIO_BASE_URL: baseUrl({ default: 'https://api.twilio.com' }),
+  TWILIO_BASE_URL: httpUrl({ default: 'https://api.twilio.com' }),
 };
 
 const MESSAGING_SERVICE_SID = /^MG[\da-f]{32}$/;

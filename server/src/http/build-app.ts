@@ -1,20 +1,37 @@
 import { SERVER_TIME_HEADER } from '@vos/domain/http/headers';
+import { MINUTE_MS } from '@vos/domain/values/duration';
 import { MAX_JSON_BODY_BYTES } from '@vos/domain/values/limits';
-import fastify, { LogController, type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { ApiError } from './api-error';
+import { registerHealthRoutes } from './health-routes';
+import { registerLoadShedding } from './load-shedding';
 import { registerOpenApi } from './openapi';
 import { sendProblem } from './send-problem';
 import { createValidatorCompiler } from './validation';
 
+// Allows a 2 MiB upload at 32 kbit/s. REQUEST_IDLE_TIMEOUT_MS ends a stalled request much earlier.
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
 /** Builds the Fastify instance with what all routes share. It neither listens nor knows a feature. */
-export async function buildApp({ logger, clock }: Context): Promise<FastifyInstance> {
+export async function buildApp({ logger, clock, db, settings }: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
-    loggerInstance: logger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
+    trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: settings.REQUEST_IDLE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,
     frameworkErrors: sendProblem,
   });
@@ -25,8 +42,11 @@ export async function buildApp({ logger, clock }: Context): Promise<FastifyInsta
     sendProblem(new ApiError('NOT_FOUND'), request, reply),
   );
 
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().getTime()).header('cache-control', 'no-store');
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    reply
+      .headers(SECURITY_HEADERS)
+      .header('x-request-id', request.id)
+      .header(SERVER_TIME_HEADER, clock.now().getTime());
     done();
   });
 
@@ -41,6 +61,8 @@ export async function buildApp({ logger, clock }: Context): Promise<FastifyInsta
     done();
   });
 
+  registerLoadShedding(app, db.$client, settings.MAX_QUEUED_QUERIES);
   await registerOpenApi(app);
+  registerHealthRoutes(app, db.$client);
   return app;
 }

@@ -5,6 +5,7 @@ import { splitRouteName } from '@vos/domain/http/route-name';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import type { Context } from '../context';
 import type { Authenticator, Session } from './authenticator';
+import { normalizeClientAddress } from './client-address';
 import { readBearerToken, verifyStaffKey } from './credentials';
 import { buildRouteSchema, getSuccessStatus } from './route-schema';
 import type { FileResponse, PublicRequest, RouteRequest, Router } from './router';
@@ -48,7 +49,7 @@ function toRouteRequest<Name extends RouteName>(request: FastifyRequest, now: Da
     headers: request.headers,
     body: request.body,
     idempotencyKey: request.headers[IDEMPOTENCY_KEY_HEADER],
-    clientAddress: request.ip,
+    clientAddress: normalizeClientAddress(request.ip),
     now,
     ...request.session,
   } as unknown as RouteRequest<Name>;

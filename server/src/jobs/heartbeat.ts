@@ -1,21 +1,27 @@
 import type pg from 'pg';
 
+interface Runner {
+  id: string;
+  isIdle: boolean;
+}
+
 /**
- * Records that `runnerId` is alive and frees the jobs of runners silent for a minute.
- * graphile-worker alone leaves the jobs of a killed process locked for four hours.
+ * Records that `runner` is alive, and frees jobs that graphile-worker would leave locked for four
+ * hours: those of a killed process, and those that ended while the database was unreachable.
  */
-export async function sendHeartbeat(pool: pg.Pool, runnerId: string): Promise<void> {
+export async function sendHeartbeat(pool: pg.Pool, runner: Runner): Promise<void> {
   await pool.query(
     `INSERT INTO job_runners (id) VALUES ($1)
      ON CONFLICT (id) DO UPDATE SET heartbeat_at = now()`,
-    [runnerId],
+    [runner.id],
   );
   await pool.query(`DELETE FROM job_runners WHERE heartbeat_at < now() - interval '1 minute'`);
   await pool.query(
     `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
      FROM graphile_worker.jobs
      WHERE locked_at < now() - interval '1 minute'
-       AND locked_by NOT IN (SELECT id FROM job_runners)
+       AND (locked_by NOT IN (SELECT id FROM job_runners) OR (locked_by = $1 AND $2))
      HAVING count(*) > 0`,
+    [runner.id, runner.isIdle],
   );
 }

@@ -1,5 +1,7 @@
 import type { NotificationTarget } from '@vos/domain/notifications/target';
 
+export const MAX_PUSH_BATCH_SIZE = 100;
+
 export interface PushMessage {
   to: string;
   title: string;
@@ -8,9 +10,19 @@ export interface PushMessage {
   priority: 'normal' | 'high';
 }
 
-export type PushResult = { status: 'accepted' } | { status: 'device-not-registered' };
+export type PushResult =
+  | { status: 'accepted'; ticketId: string }
+  | { status: 'device-not-registered' }
+  /** Sending the message again later may succeed. */
+  | { status: 'deferred'; code: string }
+  | { status: 'refused'; code: string };
 
 export interface PushSender {
-  /** Resolves with one result per message, in order. Rejects when the call should be retried. */
+  /**
+   * Takes at most `MAX_PUSH_BATCH_SIZE` messages and resolves with one result each, in order.
+   * Rejects when the call should be retried.
+   */
   sendMessages(messages: PushMessage[]): Promise<PushResult[]>;
+  /** Resolves with Apple's and Google's results by ticket id, omitting those not yet known. */
+  fetchReceipts(ticketIds: string[]): Promise<Map<string, PushResult>>;
 }

@@ -3,6 +3,7 @@ import {
   moveBooking,
   setEstimatedDate,
 } from '../../support/builders/bookings';
+import { readPushToken } from '../../support/builders/pushes';
 import { signInCustomer, subscribeToPushes } from '../../support/customers';
 import { retryFailedJobs, waitForJobs } from '../../support/jobs';
 import { setUpBackend } from '../../support/set-up-backend';
@@ -18,13 +19,6 @@ beforeEach(async () => {
   booking = await createLinkedBooking(backend, customer);
   listPushes = await subscribeToPushes(backend, customer);
 });
-
-async function getPushToken() {
-  const { rows } = await backend.admin.query('SELECT push_token FROM users WHERE id = $1', [
-    customer.id,
-  ]);
-  return rows[0].push_token;
-}
 
 test('a stage change is pushed with the screen to open', async () => {
   await moveBooking(backend, booking, 'IN_TRANSIT');
@@ -79,22 +73,26 @@ test('a muted category is not pushed', async () => {
 });
 
 test('an unregistered device loses its token', async () => {
-  backend.push.unregisteredTokens.add(await getPushToken());
+  backend.push.unregisteredTokens.add(await readPushToken(backend, customer));
 
   await moveBooking(backend, booking, 'READY');
   await waitForJobs(backend);
 
-  expect(await getPushToken()).toBeNull();
+  expect(await readPushToken(backend, customer)).toBeNull();
 });
 
 test('signing out removes the token', async () => {
   await customer.delete('/auth/session');
 
-  expect(await getPushToken()).toBeNull();
+  expect(await readPushToken(backend, customer)).toBeNull();
 });
 
 test('a token leaves its previous customer when the next one registers it', async () => {
-  await subscribeToPushes(backend, await signInCustomer(backend), await getPushToken());
+  await subscribeToPushes(
+    backend,
+    await signInCustomer(backend),
+    await readPushToken(backend, customer),
+  );
 
-  expect(await getPushToken()).toBeNull();
+  expect(await readPushToken(backend, customer)).toBeNull();
 });

@@ -1,10 +1,9 @@
-import { maker } from '@vos/domain/maker';
 import type { Feature } from '../../feature';
 
 export const appConfigFeature: Feature = {
   registerRoutes(router, { settings }) {
     router.addRoute('GET /app-config', () => ({
-      helpline: maker.helpline,
+      helpline: settings.HELPLINE,
       minimumAppVersion: settings.MINIMUM_APP_VERSION,
     }));
   },

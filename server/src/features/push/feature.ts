@@ -1,14 +1,21 @@
 import type { Feature } from '../../feature';
+import { checkPushReceipts, type ReceiptCheck } from './check-push-receipts';
+import { deleteAbandonedPushes } from './delete-abandoned-pushes';
 import { registerPushToken } from './register-push-token';
-import { sendPush } from './send-push';
+import { sendPushBatch } from './send-push-batch';
+import { PushDeferredError, sendPushes } from './send-pushes';
 
 declare global {
   namespace GraphileWorker {
     interface Tasks {
-      send_push: { notificationId: string };
+      send_urgent_push: { notificationId: string };
+      send_push_batch: { batchId: string };
+      check_push_receipts: ReceiptCheck;
     }
   }
 }
+
+export const BULK_PUSH_TASKS = ['send_push_batch', 'check_push_receipts'];
 
 export const pushFeature: Feature = {
   registerRoutes(router, context) {
@@ -16,6 +23,14 @@ export const pushFeature: Feature = {
   },
 
   createTasks: (context) => ({
-    send_push: ({ notificationId }) => sendPush(context, notificationId),
+    async send_urgent_push({ notificationId }) {
+      const deferredIds = await sendPushes(context, [notificationId]);
+      if (deferredIds.length > 0) throw new PushDeferredError(deferredIds.length);
+    },
+    send_push_batch: ({ batchId }) => sendPushBatch(context, batchId),
+    check_push_receipts: (check) => checkPushReceipts(context, check),
+    delete_abandoned_pushes: () => deleteAbandonedPushes(context),
   }),
+
+  schedules: [{ task: 'delete_abandoned_pushes', match: '10 21 * * *' }],
 };
