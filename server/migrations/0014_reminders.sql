@@ -76,7 +76,7 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
   WHERE models.name = vehicle.model
 $$;
 
--- `occasion` tells a target's reminders apart: the service cycle, the slot, or the last day to buy.
+-- `occasion` tells a target's reminders apart: the day of the last service, of the slot, or the last day to buy.
 CREATE TABLE sent_reminders (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   target_id uuid NOT NULL,

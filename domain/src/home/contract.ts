@@ -4,7 +4,7 @@ import { bookingDocumentFields } from '../documents/contract';
 import type { Endpoints } from '../http/endpoint';
 import { homeNotificationFields } from '../notifications/contract';
 import { homeRoadsideFields } from '../roadside/contract';
-import { homeServiceFields, serviceDueFields } from '../service/contract';
+import { homeServiceFields, homeVehicleServiceFields } from '../service/contract';
 import { Vehicle } from '../vehicles/contract';
 
 const Home = Type.Object({
@@ -12,7 +12,7 @@ const Home = Type.Object({
     description: 'Bookings that are neither delivered nor cancelled',
   }),
   hasPastBookings: Type.Boolean(),
-  vehicles: Type.Array(Type.Object({ ...Vehicle.properties, ...serviceDueFields })),
+  vehicles: Type.Array(Type.Object({ ...Vehicle.properties, ...homeVehicleServiceFields })),
   ...homeServiceFields,
   ...homeRoadsideFields,
   ...homeNotificationFields,

@@ -1,4 +1,4 @@
-import { Type } from '@sinclair/typebox';
+import { Type, type TNumber } from '@sinclair/typebox';
 import type { Endpoints } from '../http/endpoint';
 import { Page, PageQuery } from '../http/page';
 import {
@@ -24,14 +24,19 @@ import {
   WaitingListEntry,
 } from './schemas';
 
+/** Defaults to null, since a prepared read needs a value for each of its placeholders. */
+function OptionalCoordinate(schema: TNumber) {
+  return Type.Optional(Type.Unsafe<number>({ ...Nullable(schema), default: null }));
+}
+
 export const homeServiceFields = {
   appointments: Type.Array(Appointment, { description: 'REQUESTED or CONFIRMED, soonest first' }),
 };
 
-export const serviceDueFields = { serviceDue: ServiceDue };
+export const homeVehicleServiceFields = { serviceDue: ServiceDue, appointmentId: Nullable(Id) };
 
 export const vehicleServiceFields = {
-  ...serviceDueFields,
+  serviceDue: ServiceDue,
   appointment: Nullable(Appointment),
   serviceHistory: Type.Array(ServiceRecord, { description: 'The latest 3 visits, newest first' }),
 };
@@ -41,8 +46,8 @@ export const serviceContract = {
     summary: 'List service centres, nearest to `lat` and `lng` first, or by name without them',
     query: Type.Object({
       ...PageQuery.properties,
-      lat: Type.Optional(Nullable({ ...Latitude, default: null })),
-      lng: Type.Optional(Nullable({ ...Longitude, default: null })),
+      lat: OptionalCoordinate(Latitude),
+      lng: OptionalCoordinate(Longitude),
       search: Type.Optional({ ...Text(MAX_NAME_LENGTH), default: '' }),
     }),
     response: Type.Object({ ...Page(ServiceCentre).properties, lastUsed: Nullable(ServiceCentre) }),

@@ -8,7 +8,7 @@ import {
 import { bookingDocumentFields } from '../documents/select-fields';
 import { selectHomeNotificationFields } from '../notifications/select-fields';
 import { selectHomeRoadsideFields } from '../roadside/select-fields';
-import { selectHomeServiceFields, serviceDueFields } from '../service/select-fields';
+import { selectHomeServiceFields, homeVehicleServiceFields } from '../service/select-fields';
 import { buildOwnVehicleClauses, vehicleFields } from '../vehicles/select-vehicles';
 
 export function selectHome(userId: SQLWrapper) {
@@ -19,7 +19,7 @@ export function selectHome(userId: SQLWrapper) {
     ),
     hasPastBookings: sql<boolean>`EXISTS (SELECT ${buildOwnBookingClauses(userId, isBookingFinal)})`,
     vehicles: selectMany(
-      buildJsonObject({ ...vehicleFields, ...serviceDueFields }),
+      buildJsonObject({ ...vehicleFields, ...homeVehicleServiceFields }),
       sql`${buildOwnVehicleClauses(userId)} ${limitRows()}`,
     ),
     ...selectHomeServiceFields(userId),
