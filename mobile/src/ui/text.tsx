@@ -12,7 +12,11 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       {...props}
-      style={[typeScale[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        typeScale[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+        style,
+      ]}
     />
   );
 }
