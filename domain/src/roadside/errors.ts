@@ -9,11 +9,11 @@ export const roadsideErrors = {
   ROADSIDE_REQUEST_EXISTS: {
     status: 409,
     en: 'This vehicle already has a request. Cancel it to make a new one.',
-    hi: 'इस गाड़ी के लिए मदद पहले ही माँगी जा चुकी है। नई रिक्वेस्ट के लिए पहले उसे रद्द करें।',
+    hi: 'इस गाड़ी के लिए मदद पहले ही माँगी जा चुकी है। नए अनुरोध के लिए पहले उसे रद्द करें।',
   },
   ROADSIDE_REQUEST_RESOLVED: {
     status: 409,
     en: 'This request is already resolved. Make a new one if you still need help.',
-    hi: 'यह रिक्वेस्ट पूरी हो चुकी है। अब भी मदद चाहिए, तो नई रिक्वेस्ट भेजें।',
+    hi: 'यह अनुरोध पूरा हो चुका है। अब भी मदद चाहिए, तो नया अनुरोध भेजें।',
   },
 } satisfies ErrorDefinitions;

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@vos/domain/values/duration';
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getCurrentPositionAsync,
   getLastKnownPositionAsync,
   hasServicesEnabledAsync,
@@ -11,25 +12,45 @@ import { ignoreError } from '../lib/ignore-error';
 import type { LocationResult, Locator } from '../ports/locator';
 
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
+const PRECISE_ACCURACY_METRES = 100;
+
+// Both position calls can hang indefinitely, and neither takes a timeout.
 const LAST_KNOWN_TIMEOUT_MS = SECOND_MS;
 const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 
-async function readPosition(): Promise<LocationResult> {
-  if (!(await requestForegroundPermissionsAsync()).granted) return { status: 'denied' };
-  if (!(await hasServicesEnabledAsync())) return { status: 'disabled' };
+function readRecentPosition(requiredAccuracy?: number) {
+  const position = getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS, requiredAccuracy });
+  return addTimeout(position, LAST_KNOWN_TIMEOUT_MS).catch(ignoreError);
+}
 
-  // Either call can hang indefinitely, and neither takes a timeout.
-  const { coords } =
-    (await addTimeout(
-      getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS }),
-      LAST_KNOWN_TIMEOUT_MS,
-    ).catch(ignoreError)) ??
-    (await addTimeout(getCurrentPositionAsync({ accuracy: Accuracy.High }), FIX_TIMEOUT_MS));
-  return {
-    status: 'found',
-    position: { lat: coords.latitude, lng: coords.longitude },
-    accuracyMetres: coords.accuracy,
-  };
+function readCurrentPosition() {
+  // With the dialog, Android rejects unless the owner enables network location, though GPS works.
+  const position = getCurrentPositionAsync({
+    accuracy: Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
+  return addTimeout(position, FIX_TIMEOUT_MS).catch(ignoreError);
+}
+
+async function enableLocationServices(): Promise<boolean> {
+  if (await hasServicesEnabledAsync()) return true;
+  // Opens Android's one-tap dialog, and does nothing on iOS.
+  await enableNetworkProviderAsync().catch(ignoreError);
+  return hasServicesEnabledAsync();
+}
+
+async function readPosition(): Promise<LocationResult> {
+  if (!(await enableLocationServices())) return { status: 'disabled' };
+  if (!(await requestForegroundPermissionsAsync()).granted) return { status: 'denied' };
+
+  const location =
+    (await readRecentPosition(PRECISE_ACCURACY_METRES)) ??
+    (await readCurrentPosition()) ??
+    (await readRecentPosition());
+  if (!location) return { status: 'unavailable' };
+
+  const { latitude, longitude, accuracy } = location.coords;
+  return { status: 'found', position: { lat: latitude, lng: longitude }, accuracyMetres: accuracy };
 }
 
 export const phoneLocator: Locator = {

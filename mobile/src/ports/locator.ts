@@ -5,6 +5,9 @@ export type LocationResult =
   | { status: 'denied' | 'disabled' | 'unavailable' };
 
 export interface Locator {
-  /** Asks for permission if it is undecided. Never rejects, and gives up after 30 s without a fix. */
+  /**
+   * Asks for permission if it is undecided and, on Android, to switch location on. Never rejects,
+   * and times out after 30 s without a fix.
+   */
   findPosition(): Promise<LocationResult>;
 }

@@ -25,7 +25,7 @@ const STATUS_TEXTS: Record<RoadsideStatus, NotificationContent['text']> = {
   },
   RESOLVED: {
     en: { title: 'Roadside request resolved', body: 'If you still need help, call the helpline.' },
-    hi: { title: 'मदद की रिक्वेस्ट पूरी हुई', body: 'अब भी मदद चाहिए, तो हेल्पलाइन पर कॉल करें।' },
+    hi: { title: 'मदद का अनुरोध पूरा हुआ', body: 'अब भी मदद चाहिए, तो हेल्पलाइन पर कॉल करें।' },
   },
   CANCELLED: {
     en: {
@@ -33,7 +33,7 @@ const STATUS_TEXTS: Record<RoadsideStatus, NotificationContent['text']> = {
       body: 'Nobody is coming. If you still need help, call the helpline.',
     },
     hi: {
-      title: 'मदद की रिक्वेस्ट रद्द हुई',
+      title: 'मदद का अनुरोध रद्द हुआ',
       body: 'अब कोई नहीं आ रहा है। मदद चाहिए, तो हेल्पलाइन पर कॉल करें।',
     },
   },

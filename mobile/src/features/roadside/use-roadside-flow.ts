@@ -1,0 +1,34 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Vehicle } from '@vos/domain/vehicles/contract';
+import { useMachine } from '@xstate/react';
+import { useEffect, useState } from 'react';
+import { useServices } from '../../ports/services';
+import { useRequestHelp } from './queries';
+import { roadsideMachine, type RoadsideEvent, type RoadsideSnapshot } from './roadside-machine';
+
+export interface RoadsideFlow {
+  snapshot: RoadsideSnapshot;
+  send: (event: RoadsideEvent) => void;
+}
+
+/** Runs the machine while the sheet is open. Closing the sheet stops its retries. */
+export function useRoadsideFlow(defaultVehicle: Vehicle | undefined): RoadsideFlow {
+  const navigation = useNavigation();
+  const { locator, device } = useServices();
+  const sendRequest = useRequestHelp();
+  const [idempotencyKey] = useState(() => device.generateUuid());
+  const [snapshot, send] = useMachine(roadsideMachine, {
+    input: {
+      locator,
+      idempotencyKey,
+      sendRequest,
+      onConfirmed: (params) => navigation.dispatch(StackActions.replace('RoadsideStatus', params)),
+    },
+  });
+
+  // With nothing cached, the vehicles arrive after the machine has started.
+  const vehicleId = defaultVehicle?.id;
+  useEffect(() => send({ type: 'selectVehicle', vehicleId }), [send, vehicleId]);
+
+  return { snapshot, send };
+}

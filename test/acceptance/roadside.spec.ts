@@ -1,0 +1,214 @@
+import { errors } from '@vos/domain/errors';
+import { maker } from '@vos/domain/maker';
+import { MINUTE_MS } from '@vos/domain/values/duration';
+import {
+  createRoadsideRequest,
+  listRoadsideRows,
+  NEAR_LONAVALA,
+  updateRoadsideRequest,
+} from '../support/builders/roadside';
+import { createOwnedVehicle } from '../support/builders/vehicles';
+import { expect, test } from './support/fixtures';
+
+const ROADSIDE_RED = 'rgb(200, 32, 26)';
+
+test.use({
+  permissions: ['geolocation'],
+  geolocation: { latitude: NEAR_LONAVALA.lat, longitude: NEAR_LONAVALA.lng },
+});
+
+let vehicle;
+
+test.beforeEach(async ({ backend, customer }) => {
+  vehicle = await createOwnedVehicle(backend, customer);
+});
+
+async function openHome(phone, customer) {
+  await phone.signIn(customer);
+  await phone.getText(vehicle.reg_no).waitFor();
+}
+
+async function openLocatedSheet(phone) {
+  await phone.getButton('Roadside assistance').click();
+  await phone.getText('Near Lonavala, Maharashtra').waitFor();
+}
+
+async function expectHelplineToDial(phone) {
+  await phone.getButton('Call helpline').click();
+  await expect(phone.getSystemToast()).toHaveText(`Dialling ${maker.helpline}`);
+}
+
+test('acceptance check 9: a request is OPEN, and a second one is blocked', async ({
+  phone,
+  backend,
+  customer,
+}) => {
+  await openHome(phone, customer);
+  await openLocatedSheet(phone);
+  await phone.getButton('Request help').click();
+  await expect(phone.getText('Open')).toBeVisible();
+
+  await phone.goBack();
+  await openLocatedSheet(phone);
+  await phone.getButton('Request help').click();
+
+  await expect(phone.getText(errors.ROADSIDE_REQUEST_EXISTS.en)).toBeVisible();
+  expect(await listRoadsideRows(backend, vehicle)).toMatchObject([
+    { status: 'OPEN', issue: 'BREAKDOWN', ...NEAR_LONAVALA },
+  ]);
+});
+
+test('acceptance check 10: offline, only "Call helpline" is offered', async ({
+  phone,
+  page,
+  customer,
+}) => {
+  await openHome(phone, customer);
+  await phone.goOffline();
+
+  await openLocatedSheet(phone);
+
+  await expect(page.getByRole('button').filter({ hasText: /./ })).toHaveText(['Call helpline']);
+  await expect(phone.getText(vehicle.reg_no)).toBeVisible();
+  await expect(phone.getText('18.76000, 73.43000')).toBeVisible();
+  await expectHelplineToDial(phone);
+});
+
+test('offline with nothing cached, the owner has a position and can call', async ({
+  phone,
+  page,
+  customer,
+}) => {
+  await page.route(/\/api\/(home|vehicles)/, (route) => route.abort());
+  await phone.signIn(customer);
+  await phone.goOffline();
+  await phone.launch();
+
+  await openLocatedSheet(phone);
+
+  await expect(phone.getButton('Request help')).toBeHidden();
+  await expectHelplineToDial(phone);
+});
+
+test('with a position that never arrives, a landmark brings help', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => undefined));
+  await openHome(phone, customer);
+  await phone.getButton('Roadside assistance').click();
+
+  await phone.getField('Landmark').fill('Blue dhaba after the tunnel');
+  await expect(phone.getButton('Call helpline')).toHaveCSS('background-color', ROADSIDE_RED);
+  await phone.auditScreen('roadside-locating');
+  await phone.getButton('Request help').click();
+
+  await expect(phone.getText('Open')).toBeVisible();
+  expect(await listRoadsideRows(backend, vehicle)).toMatchObject([
+    { lat: null, landmark: 'Blue dhaba after the tunnel' },
+  ]);
+});
+
+for (const [lostPart, savedCount] of [
+  ['request', 0],
+  ['reply', 1],
+]) {
+  test(`a lost ${lostPart} is unconfirmed until a retry, and one record results`, async ({
+    phone,
+    page,
+    backend,
+    customer,
+  }) => {
+    let isLossy = true;
+    await page.route('**/api/roadside-requests', async (route) => {
+      if (!isLossy) return route.continue();
+      if (lostPart === 'reply') await route.fetch();
+      await route.abort();
+    });
+    await openHome(phone, customer);
+    await openLocatedSheet(phone);
+    await phone.getButton('Request help').click();
+
+    await expect(phone.getText('Help is not confirmed')).toBeVisible();
+    await expect(phone.getButton('Call helpline')).toHaveCSS('background-color', ROADSIDE_RED);
+    expect(await listRoadsideRows(backend, vehicle)).toHaveLength(savedCount);
+
+    isLossy = false;
+    await expect(phone.getText('Open')).toBeVisible();
+    await expect(phone.getText(errors.ROADSIDE_REQUEST_EXISTS.en)).toBeHidden();
+    expect(await listRoadsideRows(backend, vehicle)).toHaveLength(1);
+  });
+}
+
+test('an expired token leads to Sign-in, where the owner can call', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  await page.route('**/api/roadside-requests', async (route) => {
+    await backend.admin.query(
+      `UPDATE sessions SET expires_at = now() - interval '1 day' WHERE user_id = $1`,
+      [customer.id],
+    );
+    await route.continue();
+  });
+  await openHome(phone, customer);
+  await openLocatedSheet(phone);
+
+  await phone.getButton('Request help').click();
+
+  await expect(phone.getText(errors.UNAUTHENTICATED.en)).toBeVisible();
+  await expectHelplineToDial(phone);
+  expect(await listRoadsideRows(backend, vehicle)).toEqual([]);
+});
+
+test('a live request survives a restart offline, and its ETA counts down', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  const request = await createRoadsideRequest(customer, vehicle);
+  await page.clock.install();
+  await openHome(phone, customer);
+  await updateRoadsideRequest(backend, request, { status: 'EN_ROUTE', eta_min: 20 });
+  await phone.getText('20 min').waitFor();
+  // Once for Home and once for the status screen.
+  await expect
+    .poll(async () => JSON.stringify(await phone.readStoredFiles()))
+    .toMatch(/EN_ROUTE.*EN_ROUTE/);
+  await phone.goOffline();
+  await phone.launch();
+  await phone.getButton('Help is on the way').click();
+  await phone.auditScreen('roadside-status-offline');
+  const [{ eta_set_at: etaSetAt }] = await listRoadsideRows(backend, vehicle);
+
+  for (const [elapsedMinutes, expected] of [
+    [15.25, '5 min'],
+    [21.25, 'Running late'],
+  ]) {
+    await page.clock.pauseAt(etaSetAt.getTime() + elapsedMinutes * MINUTE_MS);
+    await expect(phone.getText(expected)).toBeVisible();
+  }
+});
+
+test('the status screen polls while the socket is down', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  await page.routeWebSocket('**/api/live', (socket) => socket.close());
+  const request = await createRoadsideRequest(customer, vehicle);
+  await openHome(phone, customer);
+  await phone.getButton('Finding you a responder').click();
+  await phone.getButton('Cancel request').waitFor();
+
+  await updateRoadsideRequest(backend, request, { status: 'RESOLVED' });
+
+  await expect(phone.getText('Your request is resolved')).toBeVisible();
+  await phone.auditScreen('roadside-resolved');
+});
