@@ -7,6 +7,7 @@ import {
   NEAR_LONAVALA,
   updateRoadsideRequest,
 } from '../support/builders/roadside';
+import { createCentre } from '../support/builders/service';
 import { createOwnedVehicle } from '../support/builders/vehicles';
 import { expect, test } from './support/fixtures';
 
@@ -96,10 +97,13 @@ test('with a position that never arrives, a landmark brings help', async ({
   backend,
   customer,
 }) => {
+  await createCentre(backend, { name: 'Tarang Service Hinjewadi' });
   await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => undefined));
   await openHome(phone, customer);
   await phone.getButton('Roadside assistance').click();
 
+  await phone.getField('Landmark').fill('hinjewadi');
+  await expect(page.getByRole('radio', { name: 'Tarang Service Hinjewadi' })).toBeVisible();
   await phone.getField('Landmark').fill('Blue dhaba after the tunnel');
   await expect(phone.getButton('Call helpline')).toHaveCSS('background-color', ROADSIDE_RED);
   await phone.auditScreen('roadside-locating');
@@ -141,6 +145,19 @@ for (const [lostPart, savedCount] of [
     expect(await listRoadsideRows(backend, vehicle)).toHaveLength(1);
   });
 }
+
+test('help can be requested while every other call fails', async ({ phone, page, customer }) => {
+  await openHome(phone, customer);
+  await phone.waitUntilStored(vehicle.reg_no);
+  await page.route(/\/api\/(?!roadside-requests$)/, (route) => route.abort());
+  await phone.launch();
+  await phone.getText("Can't reach our server").waitFor();
+  await openLocatedSheet(phone);
+
+  await phone.getButton('Request help').click();
+
+  await expect(phone.getText('Open')).toBeVisible();
+});
 
 test('an expired token leads to Sign-in, where the owner can call', async ({
   phone,

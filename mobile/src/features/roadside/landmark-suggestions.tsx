@@ -1,14 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import {
   createLandmarkSuggester,
   type LandmarkSuggestion,
 } from '@vos/domain/roadside/suggest-landmarks';
 import { useDeferredValue, useMemo } from 'react';
 import { Keyboard } from 'react-native';
+import { useApi } from '../../api/context';
 import { useLanguage, useStrings } from '../../i18n/use-strings';
 import { Choice, ChoiceMark } from '../../ui/choice';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { PlacesCredit } from '../places/places-credit';
+import { getAllCentresQuery } from '../service/queries';
 import { roadsideStrings } from './strings';
 
 interface LandmarkSuggestionsProps {
@@ -20,8 +23,12 @@ interface LandmarkSuggestionsProps {
 
 function useSuggestions(text: string): LandmarkSuggestion[] {
   const language = useLanguage();
+  const { data: centres } = useQuery(getAllCentresQuery(useApi()));
   const deferredText = useDeferredValue(text, '');
-  const suggestLandmarks = useMemo(() => createLandmarkSuggester([], language), [language]);
+  const suggestLandmarks = useMemo(
+    () => createLandmarkSuggester(centres ?? [], language),
+    [centres, language],
+  );
   return useMemo(() => suggestLandmarks(deferredText), [suggestLandmarks, deferredText]);
 }
 
