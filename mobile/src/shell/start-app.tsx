@@ -1,13 +1,13 @@
 import { registerRootComponent } from 'expo';
-import { interceptUncaughtErrors } from '../features/crash-reports/intercept-uncaught-errors';
 import type { AppServices } from '../ports/services';
+import type { UncaughtErrors } from '../ports/uncaught-errors';
 import { App } from './app';
 import { handleCrash } from './handle-crash';
 import { loadRuntime } from './load-runtime';
 
-export function startApp(services: AppServices): void {
+export function startApp(services: AppServices & { uncaughtErrors?: UncaughtErrors }): void {
   const runtimePromise = loadRuntime(services);
-  interceptUncaughtErrors(async (error, isFatal) => {
+  services.uncaughtErrors?.setHandler(async (error, isFatal) => {
     const runtime = await runtimePromise;
     await (isFatal ? handleCrash(runtime, error) : runtime.crashReporter.reportCrash(error));
   });

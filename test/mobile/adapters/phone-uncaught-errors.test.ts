@@ -1,4 +1,4 @@
-import { interceptUncaughtErrors } from '../../../mobile/src/features/crash-reports/intercept-uncaught-errors';
+import { phoneUncaughtErrors } from '../../../mobile/src/adapters/phone-uncaught-errors';
 
 jest.useFakeTimers();
 
@@ -15,7 +15,7 @@ test.each([
   ['fails', 200, () => new Promise((_resolve, reject) => setTimeout(reject, 200))],
   ['hangs', 1000, () => new Promise(() => undefined)],
 ])('when saving %s, the default handler runs after %i ms', async (_name, delayMs, onError) => {
-  interceptUncaughtErrors(onError);
+  phoneUncaughtErrors.setHandler(onError);
   ErrorUtils.reportFatalError(error);
 
   await jest.advanceTimersByTimeAsync(delayMs - 1);
