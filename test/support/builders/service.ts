@@ -102,3 +102,27 @@ export function joinWaitingList(owner, slot, headers) {
   };
   return owner.post('/waiting-list-entries', body, headers);
 }
+
+/** An owner who has booked a new slot through the API. */
+export async function createBookedOwner(backend, slotFields) {
+  const owner = await signInOwner(backend);
+  const slot = await createSlot(backend, slotFields);
+  return { owner, slot, appointment: (await bookSlot(owner, slot)).body };
+}
+
+export function rescheduleTo(owner, appointment, slot) {
+  return owner.post(`/appointments/${appointment.id}/reschedule`, {
+    centreId: slot.centre_id,
+    slotStart: slot.start,
+  });
+}
+
+/** Spreads centres named `Grid Centre 0001` onwards over India. */
+export function addCentreGrid(backend, centreCount) {
+  return backend.staff.query(
+    `INSERT INTO service_centres (name, lat, lng, phone)
+     SELECT 'Grid Centre ' || to_char(index, 'FM0000'), 9 + index % 40 * 0.55, 70 + index / 40 * 0.9, '+912000000201'
+     FROM generate_series(1, $1::integer) AS index`,
+    [centreCount],
+  );
+}

@@ -4,7 +4,7 @@ export const serviceStrings = defineStrings({
   en: {
     book: 'Book service',
     viewAppointment: 'View appointment',
-    callCentre: 'Call centre',
+    callCentre: 'Call the centre',
     nextAppointment: 'Next service appointment',
     vehicle: 'Car',
     service: 'Service',
