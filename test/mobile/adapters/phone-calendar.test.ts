@@ -1,8 +1,14 @@
-import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { phoneCalendar } from '../../../mobile/src/adapters/phone-calendar';
 
-const nativeModule = requireNativeModule('ExpoCalendar');
+// The package exports no path to its native module.
+jest.mock('../../../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
+  __esModule: true,
+  default: {},
+}));
+const nativeModule = jest.requireMock(
+  '../../../node_modules/expo-calendar/src/legacy/ExpoCalendar',
+).default;
 
 const event = {
   title: 'Periodic service',

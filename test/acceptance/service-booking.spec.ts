@@ -1,0 +1,182 @@
+import { errors } from '@vos/domain/errors';
+import { toIndiaDate } from '@vos/domain/values/india-time';
+import {
+  addCentreGrid,
+  bookSlot,
+  createCentre,
+  occupySeat,
+  updateAppointment,
+} from '../support/builders/service';
+import { createOwnedVehicle } from '../support/builders/vehicles';
+import { expect, test } from './support/fixtures';
+import {
+  chooseUsualCentre,
+  createRegularCustomer,
+  getDayChoice,
+  getTimeChoice,
+  openWizard,
+  submitOdometer,
+} from './support/service';
+
+test('the earliest slot at the usual centre is 5 taps from Home, and its confirmation arrives live', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  const { addSlot } = await createRegularCustomer(backend, customer);
+  const [earliestSlot] = [
+    await addSlot(4, '09:00'),
+    await addSlot(4, '11:00'),
+    await addSlot(6, '08:00'),
+  ];
+  await phone.signIn(customer);
+  const listPushes = await phone.waitForPushRegistration();
+  const taps = await page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    addEventListener('pointerdown', () => (counter.count += 1), true);
+    return counter;
+  });
+
+  await chooseUsualCentre(phone);
+  await submitOdometer(phone, '१२,५०० km');
+  await page.getByRole('radiogroup', { name: 'Time' }).getByRole('radio').first().click();
+  await phone.getButton('Confirm').click();
+
+  await expect(phone.getText('Requested')).toBeVisible();
+  expect(await taps.jsonValue()).toEqual({ count: 5 });
+  const [appointment] = (await customer.get('/appointments')).body.items;
+  expect(appointment).toMatchObject({
+    slotStart: earliestSlot.start,
+    odometerKm: 12_500,
+    notes: null,
+  });
+
+  await phone.goBack();
+  await updateAppointment(backend, appointment, { status: 'CONFIRMED' });
+  await expect(phone.getButton('Next service appointment')).toContainText('Confirmed');
+  await expect.poll(listPushes).toMatchObject([{ title: 'Service appointment confirmed' }]);
+});
+
+test('acceptance check 6: a full slot is not offered, and a forced request is refused', async ({
+  phone,
+  backend,
+  customer,
+}) => {
+  const { vehicle, addSlot } = await createRegularCustomer(backend, customer);
+  const fullSlot = await addSlot(3, '10:00');
+  const openSlot = await addSlot(3, '11:00');
+  await occupySeat(backend, fullSlot);
+  await phone.signIn(customer);
+
+  await chooseUsualCentre(phone);
+  await submitOdometer(phone);
+
+  await expect(getTimeChoice(phone, openSlot)).toBeVisible();
+  await expect(getTimeChoice(phone, fullSlot)).toBeHidden();
+  expect((await bookSlot({ ...customer, vehicle }, fullSlot)).status).toBe(409);
+});
+
+test('acceptance check 7: an odometer below the stored one shows an error', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  await createRegularCustomer(backend, customer, { odometer_km: 12_000 });
+  await phone.signIn(customer);
+
+  await chooseUsualCentre(phone);
+  await submitOdometer(phone, '11,000');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    "The reading can't be below the last recorded 12,000 km.",
+  );
+  await phone.auditScreen('service-odometer-error');
+});
+
+test('a slot lost during the wizard leads back to the date step with the rest kept', async ({
+  phone,
+  backend,
+  customer,
+}) => {
+  const { addSlot } = await createRegularCustomer(backend, customer);
+  const [lostSlot, otherSlot] = [await addSlot(3, '10:00'), await addSlot(4, '15:00')];
+  await phone.signIn(customer);
+  await chooseUsualCentre(phone);
+  await submitOdometer(phone);
+  await getTimeChoice(phone, lostSlot).click();
+  await phone.getField('Notes').fill('Brakes squeal');
+
+  await occupySeat(backend, lostSlot);
+  await phone.getButton('Confirm').click();
+
+  await expect(phone.getText(errors.SLOT_UNAVAILABLE.en)).toBeVisible();
+  await expect(getDayChoice(phone, toIndiaDate(lostSlot.start))).toContainText('Full');
+  await phone.auditScreen('service-slot-lost');
+  await getDayChoice(phone, toIndiaDate(otherSlot.start)).click();
+  await getTimeChoice(phone, otherSlot).click();
+  await expect(phone.getField('Notes')).toHaveValue('Brakes squeal');
+  await expect(phone.getText('12,500 km')).toBeVisible();
+});
+
+test.describe('with 1,000 centres and the location allowed', () => {
+  // The position of Grid Centre 0960.
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 9, longitude: 91.6 } });
+  test.beforeEach(({ backend }) => addCentreGrid(backend, 1000));
+  test.afterEach(({ backend }) =>
+    backend.admin.query(`DELETE FROM service_centres WHERE name LIKE 'Grid Centre %'`),
+  );
+
+  test('the nearest centre comes first from one request, and a search finds the farthest', async ({
+    phone,
+    page,
+    backend,
+    customer,
+  }) => {
+    await createOwnedVehicle(backend, customer);
+    await phone.signIn(customer);
+    const centreRequests = [];
+    page.on(
+      'request',
+      (request) => /service-centres.*search/.test(request.url()) && centreRequests.push(request),
+    );
+
+    await openWizard(phone);
+
+    await expect(phone.getButton('Grid Centre').nth(0)).toContainText('0960');
+    await expect(phone.getButton('Grid Centre').nth(1)).toContainText(/0961\s*61\skm/);
+    expect(centreRequests).toHaveLength(1);
+
+    await phone.getField('Search').fill('0039');
+    await expect(phone.getButton('Grid Centre')).toHaveText([/0039/]);
+  });
+});
+
+test('without location or a map, a chosen town sorts the list', async ({
+  phone,
+  page,
+  backend,
+  customer,
+}) => {
+  await createOwnedVehicle(backend, customer);
+  await createCentre(backend, {
+    name: 'Brahmaputra Motors',
+    city: 'Guwahati',
+    lat: 26.14,
+    lng: 91.73,
+  });
+  await createCentre(backend, { name: 'Khasi Motors', city: 'Shillong', lat: 25.57, lng: 91.89 });
+  await phone.signIn(customer);
+  await page.route('**/leaflet-map*.js', (route) => route.abort());
+
+  await openWizard(phone);
+  await phone.getButton('Choose town').click();
+  await phone.getField('Town or city').fill('shilong');
+  await phone.getButton('Shillong, Meghalaya').click();
+  await phone.getButton('Show map').click();
+
+  await expect(phone.getText("The map isn't available. Choose from the list.")).toBeVisible();
+  await expect(phone.getButton(/(Khasi|Brahmaputra) Motors/)).toHaveText([/Khasi/, /Brahmaputra/]);
+  await phone.auditScreen('service-map-failed');
+});
