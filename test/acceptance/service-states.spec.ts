@@ -9,7 +9,6 @@ import {
   createAppointment,
   createCentre,
   getSlotStart,
-  occupySeat,
 } from '../support/builders/service';
 import { createOwnedVehicle } from '../support/builders/vehicles';
 import { describeInBothLanguages, expect, test } from './support/fixtures';
@@ -32,10 +31,10 @@ describeInBothLanguages((language) => {
 
   test('each step of booking is accessible', async ({ phone, page, backend, customer }) => {
     const { addSlot } = await createRegularCustomer(backend, customer);
-    await createAppointment(
-      backend,
-      await createOwnedVehicle(backend, customer, { model: 'Dhara', colour: 'Thar Copper' }),
-    );
+    const otherVehicle = await createOwnedVehicle(backend, customer, {
+      model: 'Dhara',
+      colour: 'Thar Copper',
+    });
     const nearestCentre = await createCentre(backend, {
       name: `Konkan Motors (${language})`,
       address: 'Ghodbunder Road',
@@ -46,7 +45,7 @@ describeInBothLanguages((language) => {
     const slot = await addSlot(2, '09:00');
     for (const time of ['10:00', '11:00', '12:00', '14:00']) await addSlot(2, time);
     const fullSlot = await addSlot(3, '10:00');
-    await occupySeat(backend, fullSlot);
+    await createAppointment(backend, otherVehicle, { slot: fullSlot });
     await phone.signIn(customer);
 
     await openWizard(phone);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Vehicle } from '@vos/domain/vehicles/contract';
 import { useStrings } from '../../../i18n/use-strings';
+import { Button } from '../../../ui/button';
 import { CarPicture } from '../../../ui/car/car-picture';
 import { Choice, ChoiceMark } from '../../../ui/choice';
 import { Row, Stack } from '../../../ui/layout';
@@ -47,9 +48,17 @@ function VehicleChoice({ vehicle, context, send }: StepProps & { vehicle: Vehicl
 }
 
 export function VehicleStep({ context, send }: StepProps) {
+  const t = useStrings(wizardStrings);
   const query = useVehicleList();
+  const footer = (
+    <Button
+      label={t('next')}
+      onPress={() => send({ type: 'SELECT_VEHICLE', vehicle: context.vehicle })}
+    />
+  );
+
   return (
-    <StepScreen step="vehicle" send={send} scrolls={false}>
+    <StepScreen step="vehicle" send={send} scrolls={false} footer={footer}>
       <PagedList
         query={query}
         renderItem={(vehicle) => <VehicleChoice vehicle={vehicle} context={context} send={send} />}
