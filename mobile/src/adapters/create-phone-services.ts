@@ -13,6 +13,7 @@ import { PhoneMap } from './phone-map';
 import { phoneNetwork } from './phone-network';
 import { phonePush } from './phone-push';
 import { phoneSecureStore } from './phone-secure-store';
+import { phoneUncaughtErrors } from './phone-uncaught-errors';
 
 export function createPhoneServices(apiUrl: string): AppServices {
   // Google Maps crashes an Android app that has no key.
@@ -30,6 +31,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     imageEditor: phoneImageEditor,
     calendar: phoneCalendar,
     fileSharer: phoneFileSharer,
+    uncaughtErrors: phoneUncaughtErrors,
     MapView: hasMap ? PhoneMap : undefined,
   };
 }

@@ -13,6 +13,7 @@ import type { Network } from './network';
 import type { PaymentProvider } from './payment-provider';
 import type { Push } from './push';
 import type { SecureStore } from './secure-store';
+import type { UncaughtErrors } from './uncaught-errors';
 
 /** What an entry point hands to `startApp`. */
 export interface AppServices {
@@ -28,6 +29,7 @@ export interface AppServices {
   imageEditor: ImageEditor;
   calendar: Calendar;
   fileSharer: FileSharer;
+  uncaughtErrors?: UncaughtErrors;
   MapView?: ComponentType<MapViewProps>;
   paymentProvider?: PaymentProvider;
 }
