@@ -66,7 +66,7 @@ async function submitDraft(context: Context) {
 
 /** Locates the phone and submits the request in parallel, so that neither waits for the other. */
 export const roadsideMachine = setup({
-  types: {} as { input: Input; context: Context; events: RoadsideEvent },
+  types: { input: {} as Input, context: {} as Context, events: {} as RoadsideEvent },
   actors: {
     findPosition: fromPromise(({ input }: { input: Locator }) => input.findPosition()),
     submitDraft: fromPromise(({ input }: { input: Context }) => submitDraft(input)),
