@@ -6,6 +6,7 @@ import { startSync } from '../api/start-sync';
 import type { Session } from '../features/auth/session-manager';
 import { UploadQueueProvider } from '../features/documents/upload-queue-provider';
 import { NotificationBanner } from '../features/notifications/notification-banner';
+import { DetailPrefetcher } from '../features/offline/detail-prefetcher';
 import { CustomerFilesContext } from '../storage/customer-files';
 import { RootNavigator } from './root-navigator';
 import type { PendingTarget } from './use-pending-target';
@@ -29,6 +30,7 @@ export function SignedInApp({ session, environment, target, setTarget }: SignedI
           <UploadQueueProvider>
             <RootNavigator target={target} setTarget={setTarget} />
           </UploadQueueProvider>
+          <DetailPrefetcher />
           {notificationId ? (
             <NotificationBanner
               id={notificationId}
