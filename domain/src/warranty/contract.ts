@@ -84,7 +84,7 @@ export const warrantyContract = {
       'ALREADY_COVERED',
       'VEHICLE_TOO_OLD',
       'ODOMETER_OVER_PLAN_LIMIT',
-      'DECLARED_ODOMETER_TOO_LOW',
+      'ODOMETER_BELOW_RECORD',
     ],
   },
   'GET /warranty-purchases/:id': {

@@ -36,9 +36,4 @@ export const warrantyErrors = {
     en: 'This car has been driven too far for this plan. Ask your dealer about other cover.',
     hi: 'यह कार इस प्लान की सीमा से ज़्यादा चल चुकी है। दूसरे कवर के लिए डीलर से पूछें।',
   },
-  DECLARED_ODOMETER_TOO_LOW: {
-    status: 422,
-    en: 'This reading is below the one on record. Check the odometer and enter it again.',
-    hi: 'यह रीडिंग दर्ज रीडिंग से कम है। ओडोमीटर देखकर फिर से लिखें।',
-  },
 } satisfies ErrorDefinitions;

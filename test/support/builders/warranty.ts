@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { insertRow } from '../../../dev/database/insert-row';
 import { TEST_CARDS } from '../../../dev/payments/test-cards';
 import { createApiClient } from '../api-client';
+import { signInCustomer } from '../customers';
+import { waitForJobs } from '../jobs';
 import { createOwnedVehicle } from './vehicles';
 
 export const PLAN_PRICE = 2_449_950;
@@ -34,6 +36,18 @@ export async function createVehicleWithPlan(
     price: Number(plan.price),
   };
   return { vehicle, plan, order };
+}
+
+export async function createBuyer(backend, vehicleFields, planFields) {
+  const customer = await signInCustomer(backend);
+  return {
+    customer,
+    ...(await createVehicleWithPlan(backend, customer, vehicleFields, planFields)),
+  };
+}
+
+export async function readPurchase(customer, purchase) {
+  return (await customer.get(`/warranty-purchases/${purchase.id}`)).body;
 }
 
 export async function createPurchase(customer, order) {
@@ -72,10 +86,12 @@ export async function createLatePurchase(backend, customer, order) {
   return cancelPurchase(customer, purchase);
 }
 
-/** Runs the settlement job as it would run `delayMs` from now. */
-export function runSettlementJob(backend, delayMs = 60_000) {
+/** Runs the settlement job `delayMs` from now, and waits for any scheduled run that overlaps it. */
+export async function runSettlementJob(backend, delayMs = 60_000) {
+  await waitForJobs(backend);
   backend.clock.advanceBy(delayMs);
-  return backend.runTask('settle_warranty_purchases');
+  await backend.runTask('settle_warranty_purchases');
+  await waitForJobs(backend);
 }
 
 export function updatePlan(backend, plan, assignments) {

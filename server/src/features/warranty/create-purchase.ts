@@ -1,5 +1,6 @@
 import { getExtendedPeriod } from '@vos/domain/warranty/cover-period';
 import { findIneligibility } from '@vos/domain/warranty/eligibility';
+import { getEarliestCheckTime } from '@vos/domain/warranty/settlement';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { runTransaction, type Queryable } from '../../db/database';
@@ -46,7 +47,7 @@ async function insertPurchase(tx: Queryable, request: PurchaseRequest) {
     throw new ApiError('PURCHASE_PENDING', { existingId });
   }
   if (plan.isWithdrawn) throw new ApiError('PLAN_WITHDRAWN');
-  if (odometerKm < vehicle.odometerKm) throw new ApiError('DECLARED_ODOMETER_TOO_LOW');
+  if (odometerKm < vehicle.odometerKm) throw new ApiError('ODOMETER_BELOW_RECORD');
   const ineligibility = findIneligibility({ ...vehicle, odometerKm, warrantyPurchases }, plan, now);
   if (ineligibility) throw new ApiError(ineligibility);
   if (price !== plan.price) throw new ApiError('PRICE_CHANGED');
@@ -65,7 +66,7 @@ async function insertPurchase(tx: Queryable, request: PurchaseRequest) {
       odometerKm,
       idempotencyKey,
       createdAt: now,
-      nextCheckAt: now,
+      nextCheckAt: getEarliestCheckTime(now),
     })
     .returning()
     .then(getOnlyRow);

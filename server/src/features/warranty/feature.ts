@@ -43,9 +43,7 @@ export const warrantyFeature: Feature = {
     mail_certificate: ({ purchaseId }) => mailCertificate(context, purchaseId),
   }),
 
-  schedules: [
-    { task: 'settle_warranty_purchases', match: '* * * * *', options: { maxAttempts: 1 } },
-  ],
+  schedules: [{ task: 'settle_warranty_purchases', match: '* * * * *' }],
 
   staffGrants: {
     warranty_plans: [
