@@ -71,6 +71,22 @@ test('a name in a script that the font lacks is left out', async () => {
   expect((await buyCertificate(customer, order)).text).toMatch(/^Vehicle\nModel /m);
 });
 
+test('a word that mixes scripts is split, so that its Devanagari is shaped', async () => {
+  await customer.patch('/me', { name: 'Mr.राम' });
+
+  expect((await buyCertificate(customer, order)).text).toContain('Owner Mr. राम');
+});
+
+test('the eleventh download within an hour is refused', async () => {
+  const { id } = await buyPlan(backend, customer, order);
+  const statuses = [];
+
+  for (let count = 0; count < 11; count += 1)
+    statuses.push((await customer.get(`/warranty-purchases/${id}/certificate`)).status);
+
+  expect(statuses).toEqual([...Array(10).fill(200), 429]);
+});
+
 test('a PENDING purchase has no certificate', async () => {
   const { id } = await createPurchase(customer, order);
 

@@ -6,6 +6,9 @@ const FONT_WEIGHTS = { regular: '400Regular', bold: '600SemiBold' };
 const PRINTABLE_TEXT =
   /^[\u0020-\u007E\u00A0-\u017F\p{Script=Devanagari}\p{Join_Control}।–—‘’“”₹]*$/u;
 
+// pdfkit shapes a word by its first script, so it would misplace the vowel sign in "Mr.किरण".
+const LATIN_BEFORE_DEVANAGARI = /(\p{Script=Latin}[\p{P}\d]*)(?=\p{Script=Devanagari})/gu;
+
 export function registerFonts(document: PDFKit.PDFDocument): void {
   const require = createRequire(import.meta.url);
   for (const [name, weight] of Object.entries(FONT_WEIGHTS)) {
@@ -16,6 +19,10 @@ export function registerFonts(document: PDFKit.PDFDocument): void {
 
 /** Returns `text` as one paragraph, or an empty string if the font would draw boxes for it. */
 export function toPrintableText(text: string): string {
-  const paragraph = text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const paragraph = text
+    .normalize('NFC')
+    .replace(LATIN_BEFORE_DEVANAGARI, '$1 ')
+    .replace(/\s+/g, ' ')
+    .trim();
   return PRINTABLE_TEXT.test(paragraph) ? paragraph : '';
 }

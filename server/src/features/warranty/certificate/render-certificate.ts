@@ -10,11 +10,11 @@ const PAGE_WIDTH = 595.28;
 const MARGIN = 48;
 const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const HEADER_HEIGHT = 150;
-const PANEL_HEIGHT = 70;
+const PANEL_HEIGHT = 66;
 const PANEL_PADDING = 16;
 const LABEL_WIDTH = 160;
 const SECTION_GAP = 22;
-const ROW_PADDING = 6;
+const ROW_PADDING = 7.5;
 
 const PANEL_COLOUR = '#F4F4F2';
 const RULE_COLOUR = '#DDDFE1';
