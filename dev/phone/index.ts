@@ -5,10 +5,10 @@ import { createFakePaymentProvider } from '../payments/fake-payment-provider';
 
 // The backend runs on the computer that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? ''}`);
-
-const buildUrl = (port = '') => `http://${hostname}:${port}`;
+const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? ''}`;
+const paymentsUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_PAYMENTS_PORT ?? ''}`;
 
 startApp({
-  ...createPhoneServices(buildUrl(process.env.EXPO_PUBLIC_API_PORT)),
-  paymentProvider: createFakePaymentProvider(buildUrl(process.env.EXPO_PUBLIC_PAYMENTS_PORT)),
+  ...createPhoneServices(apiUrl),
+  paymentProvider: createFakePaymentProvider(paymentsUrl),
 });

@@ -46,7 +46,7 @@ function CheckoutForm({ vehicle, offer }: { vehicle: VehicleDetail; offer: Warra
   }
 
   const { control, submitForm } = useOdometerForm(
-    { minKm: vehicle.odometerKm, maxKm: offer.maxOdometerKm },
+    { storedKm: vehicle.odometerKm, maxKm: offer.maxOdometerKm },
     startPurchase,
   );
   const footer =
@@ -71,7 +71,7 @@ function CheckoutForm({ vehicle, offer }: { vehicle: VehicleDetail; offer: Warra
       </Row>
       <FormTextField
         control={control}
-        name="odometer"
+        name="odometerText"
         label={t('odometerLabel')}
         hint={t('odometerHint')}
         inputMode="numeric"

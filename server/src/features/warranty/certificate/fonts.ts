@@ -2,9 +2,8 @@ import { createRequire } from 'node:module';
 
 const FONT_WEIGHTS = { regular: '400Regular', bold: '600SemiBold' };
 
-// Latin, Devanagari, the joiners, dashes, curly quotes and the rupee sign.
-const PRINTABLE_TEXT =
-  /^[\u0020-\u007E\u00A0-\u017F\p{Script=Devanagari}\p{Join_Control}।–—‘’“”₹]*$/u;
+// The font has a glyph for each of these characters.
+const PRINTABLE_TEXT = /^[ -~À-ÿĀāĪīŚśŪū\p{Script=Devanagari}\p{Join_Control}।–—‘’“”₹®™]*$/u;
 
 // pdfkit shapes a word by its first script, so it would misplace the vowel sign in "Mr.किरण".
 const LATIN_BEFORE_DEVANAGARI = /(\p{Script=Latin}[\p{P}\d]*)(?=\p{Script=Devanagari})/gu;
