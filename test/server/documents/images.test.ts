@@ -66,6 +66,17 @@ test('a greyscale PNG is stored as an sRGB JPEG', async () => {
   expect(await sharp(stored).metadata()).toMatchObject({ format: 'jpeg', space: 'srgb' });
 });
 
+test('a PNG of linear values is converted to the gamma of sRGB', async () => {
+  const png = await drawPlainImage('rgb(128, 128, 128)').png().toBuffer();
+  const linearGammaChunk = Buffer.from('0000000467414d41000186a031e8965f', 'hex');
+  const headerLength = 33;
+  const parts = [png.subarray(0, headerLength), linearGammaChunk, png.subarray(headerLength)];
+
+  const stored = await storeImage({ toBuffer: () => Buffer.concat(parts) });
+
+  expect((await readQuadrants(stored))[0]).toBe('186,186,186');
+});
+
 test('transparency becomes white', async () => {
   const stored = await storeImage(drawPlainImage('#00000000', 4).png());
 

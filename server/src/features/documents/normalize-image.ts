@@ -5,10 +5,12 @@ import {
   MAX_UPLOAD_PIXELS,
 } from '@vos/domain/documents/image-limits';
 import pLimit from 'p-limit';
-import sharp, { type Metadata, type OutputInfo } from 'sharp';
+import sharp, { type Metadata, type OutputInfo, type Sharp } from 'sharp';
 import { ApiError } from '../../http/api-error';
 
 const FILE_SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
+const PNG_GAMMA_CHUNK_HEADER = Buffer.from('\0\0\0\x04gAMA');
+const PNG_GAMMA_OF_SRGB = 45_455;
 const JPEG_QUALITIES = [82, 65, 45, 25, 10];
 const JPEG_BLOCK_SIZE = 8;
 
@@ -40,7 +42,17 @@ async function readHeader(upload: Buffer): Promise<Metadata> {
   return header;
 }
 
-function decodeImage(upload: Buffer, { hasProfile }: Metadata): Promise<Bitmap> {
+/** libvips ignores a PNG's gAMA chunk, which leaves an image of linear values too dark. */
+function correctPngGamma(image: Sharp, png: Buffer): void {
+  const chunkOffset = png.subarray(0, png.indexOf('IDAT')).indexOf(PNG_GAMMA_CHUNK_HEADER);
+  if (chunkOffset < 0) return;
+  const correction =
+    png.readUInt32BE(chunkOffset + PNG_GAMMA_CHUNK_HEADER.length) / PNG_GAMMA_OF_SRGB;
+  // sharp accepts a gamma from 1 to 3.
+  if (correction > 1.01 && correction <= 3) image.gamma(1, correction);
+}
+
+function decodeImage(upload: Buffer, { format, hasProfile }: Metadata): Promise<Bitmap> {
   // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
   const image = sharp(upload, { failOn: 'error', autoOrient: true })
     .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
@@ -48,6 +60,7 @@ function decodeImage(upload: Buffer, { hasProfile }: Metadata): Promise<Bitmap> 
     .toColourspace('srgb');
   // Without this, sharp leaves a 16-bit image that has a profile in Display P3.
   if (hasProfile) image.withIccProfile('srgb', { attach: false });
+  else if (format === 'png') correctPngGamma(image, upload);
   return image.raw().toBuffer({ resolveWithObject: true }).catch(refuseCorruptImage);
 }
 
