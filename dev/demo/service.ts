@@ -1,5 +1,5 @@
-import type { DemoStep } from './demo-step';
 import { OWNER } from './customers';
+import type { DemoStep } from './demo-step';
 
 // Subscriber numbers never start with 0, so none of these rings anywhere.
 const INSERT_CENTRES = `

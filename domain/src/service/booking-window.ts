@@ -1,3 +1,4 @@
+import { DAY_MS } from '../values/duration';
 import {
   addDaysToDate,
   getStartOfIndiaDay,
@@ -5,7 +6,6 @@ import {
   type Instant,
   type IsoDate,
 } from '../values/india-time';
-import { DAY_MS } from '../values/duration';
 
 export const BOOKING_WINDOW_DAYS = 30;
 

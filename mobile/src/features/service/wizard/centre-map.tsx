@@ -1,13 +1,13 @@
+import type { ServiceCentre } from '@vos/domain/service/schemas';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../../i18n/use-strings';
+import { Button } from '../../../ui/button';
 import { MapArea } from '../../../ui/map-area';
 import { Notice } from '../../../ui/notice';
-import { radii } from '../../../ui/theme';
-import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
+import { radii } from '../../../ui/theme';
 import { CentreSummary } from './centre-summary';
-import type { ServiceCentre } from '@vos/domain/service/schemas';
 import type { StepProps } from './step-screen';
 import { wizardStrings } from './strings';
 
@@ -19,15 +19,13 @@ export function CentreMap({ centres, context, send }: StepProps & { centres: Ser
   const t = useStrings(wizardStrings);
   const [pressedId, setPressedId] = useState<string>();
   const pressedCentre = centres.find(({ id }) => id === pressedId);
-  const markers = centres
-    .slice(0, MAX_MARKER_COUNT)
-    .map(({ id, name, lat, lng }) => ({
-      id,
-      lat,
-      lng,
-      title: name,
-      isHighlighted: id === pressedId,
-    }));
+  const markers = centres.slice(0, MAX_MARKER_COUNT).map(({ id, name, lat, lng }) => ({
+    id,
+    lat,
+    lng,
+    title: name,
+    isHighlighted: id === pressedId,
+  }));
 
   return (
     <>

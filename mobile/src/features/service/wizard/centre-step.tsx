@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useStrings } from '../../../i18n/use-strings';
 import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { Row, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
@@ -22,7 +23,6 @@ import { StepScreen, type StepProps } from './step-screen';
 import { wizardStrings } from './strings';
 import { useDebouncedValue } from './use-debounced-value';
 import type { WizardContext } from './wizard-context';
-import { Card } from '../../../ui/card';
 
 const SEARCH_DELAY_MS = 250;
 
