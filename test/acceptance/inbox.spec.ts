@@ -1,3 +1,4 @@
+import { formatInstant } from '@vos/domain/values/date-format';
 import { bookingDetailStrings } from '../../mobile/src/features/booking-detail/strings';
 import { notificationStrings } from '../../mobile/src/features/notifications/strings';
 import { createLinkedBooking, moveBooking } from '../support/builders/bookings';
@@ -17,8 +18,9 @@ describeInBothLanguages((language) => {
     const booking = await createLinkedBooking(backend, customer);
     const banner = page.getByRole('region', { name: t('banner') });
     await uploadDocument(customer, booking);
-    await page.clock.install();
     await Promise.all([waitForLiveChannel(page), phone.signIn(customer)]);
+    // After the launch, because TZDate cannot extend the clock's replacement for Date.
+    await page.clock.install();
     await phone.getButton(t('inbox')).click();
     await expect(phone.getText(t('emptyTitle'))).toBeVisible();
     await phone.auditScreen('inbox-empty');
@@ -37,6 +39,8 @@ describeInBothLanguages((language) => {
     await expect(phone.getText(bookingDetailStrings[language]('title'))).toBeVisible();
     await phone.goBack();
     await expect(phone.getText(t('unread'))).toHaveCount(1);
+    const [{ createdAt }] = (await customer.get('/notifications')).body.items;
+    await expect(phone.getButton(/Shikhar/)).toContainText(formatInstant(createdAt, language));
     await phone.auditScreen('inbox');
 
     await phone.getButton(t('markAllRead')).click();

@@ -1,6 +1,6 @@
+import { matchesSummary } from '../../mobile/src/features/offline/cache-entries';
 import { createCustomerWithHistory } from '../support/builders/privacy';
 import { setUpBackend } from '../support/set-up-backend';
-import { matchesSummary } from '../../mobile/src/features/offline/cache-entries';
 
 // A summary that never matched its record would make the app prefetch it after every fetch of Home.
 const backend = setUpBackend();

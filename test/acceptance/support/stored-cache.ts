@@ -1,8 +1,9 @@
-/** Closes the app and replaces the customer's saved query cache with `transformText(text)`. */
-export async function rewriteStoredCache(phone, customer, transformText) {
+/** Closes the app and changes its saved Home into one that parses but cannot be rendered. */
+export async function corruptStoredHome(phone, customer) {
   const path = `customers/${customer.id}/cache.json`;
+  await phone.waitUntilStored('hasPastBookings');
   await phone.page.goto(`${phone.desk.url}/sms`);
-  const text = transformText((await phone.readStoredFiles())[path]);
+  const text = (await phone.readStoredFiles())[path].replace('"bookings":[', '"orders":[');
   await phone.page.evaluate(
     ([key, value]) =>
       new Promise((resolve) => {
@@ -14,10 +15,4 @@ export async function rewriteStoredCache(phone, customer, transformText) {
       }),
     [path, text],
   );
-}
-
-/** Saves a Home that parses but cannot be rendered. */
-export async function corruptStoredHome(phone, customer) {
-  await phone.waitUntilStored('hasPastBookings');
-  await rewriteStoredCache(phone, customer, (text) => text.replace('"bookings":[', '"orders":['));
 }
