@@ -1,3 +1,4 @@
+import type { Font, FontCollection } from 'fontkit';
 import { createRequire } from 'node:module';
 
 const FONT_WEIGHTS = { regular: '400Regular', bold: '600SemiBold' };
@@ -8,11 +9,18 @@ const PRINTABLE_TEXT = /^[ -~À-ÿĀāĪīŚśŪū\p{Script=Devanagari}\p{Join_C
 // pdfkit shapes a word by its first script, so it would misplace the vowel sign in "Mr.किरण".
 const LATIN_BEFORE_DEVANAGARI = /(\p{Script=Latin}[\p{P}\d]*)(?=\p{Script=Devanagari})/gu;
 
-export function registerFonts(document: PDFKit.PDFDocument): void {
-  const require = createRequire(import.meta.url);
+// Shared by all certificates: parsing the shaping tables costs more than drawing a page.
+const fontsByWeight = new Map<string, Font | FontCollection>();
+
+export async function registerFonts(document: PDFKit.PDFDocument): Promise<void> {
+  const { openSync } = await import('fontkit');
   for (const [name, weight] of Object.entries(FONT_WEIGHTS)) {
     const file = `@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`;
-    document.registerFont(name, require.resolve(file));
+    const font =
+      fontsByWeight.get(weight) ?? openSync(createRequire(import.meta.url).resolve(file));
+    fontsByWeight.set(weight, font);
+    // pdfkit accepts a parsed font, which its type declarations omit.
+    document.registerFont(name, font as unknown as Buffer);
   }
 }
 

@@ -1,5 +1,6 @@
 import { maker } from '@vos/domain/maker';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import type { FileResponse } from '../../../http/router';
 import { buildContent, type CertificateContent, type Fact } from './build-content';
 import type { Certificate } from './find-certificate';
@@ -55,12 +56,18 @@ function drawHighlights(document: PDFKit.PDFDocument, facts: Fact[]): void {
   document.y = top + PANEL_HEIGHT;
 }
 
-function drawSection(document: PDFKit.PDFDocument, heading: string, facts: Fact[]): void {
+async function drawSection(
+  document: PDFKit.PDFDocument,
+  heading: string,
+  facts: Fact[],
+): Promise<void> {
   setStyle(document, 'heading').text(heading, MARGIN, document.y + SECTION_GAP);
 
   for (const { label, value } of facts) {
     const text = toPrintableText(value);
     if (text === '') continue;
+    // Shaping is synchronous, so waiting requests are served between rows.
+    await setImmediate();
     const ruleY = document.y + ROW_PADDING;
     document.rect(MARGIN, ruleY, CONTENT_WIDTH, 0.5).fill(RULE_COLOUR);
     setStyle(document, 'label').text(label, MARGIN, ruleY + ROW_PADDING);
@@ -78,11 +85,11 @@ export async function renderCertificate(certificate: Certificate): Promise<FileR
     lang: certificate.owner.language,
     info: { Title: `${content.title} ${certificate.number}`, Author: content.issuer },
   });
-  registerFonts(document);
+  await registerFonts(document);
 
   drawHeader(document, content);
   drawHighlights(document, content.highlights);
-  for (const { heading, facts } of content.sections) drawSection(document, heading, facts);
+  for (const { heading, facts } of content.sections) await drawSection(document, heading, facts);
   setStyle(document, 'label').text(content.terms, MARGIN, document.y + SECTION_GAP, { lineGap: 2 });
   document.end();
 
