@@ -91,6 +91,17 @@ describe('submitting a code', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
   });
 
+  test('a sign-in that fails in the database leaves its code usable', async () => {
+    const { phone, code } = await issueCode();
+    await backend.admin.query(
+      'ALTER TABLE sessions ADD CONSTRAINT injected_failure CHECK (false) NOT VALID',
+    );
+    const failed = await submitCode(phone, code);
+    await backend.admin.query('ALTER TABLE sessions DROP CONSTRAINT injected_failure');
+
+    expect([failed.status, (await submitCode(phone, code)).status]).toEqual([500, 200]);
+  });
+
   test('a code expires after 5 minutes', async () => {
     const { phone, code } = await issueCode();
     backend.clock.advanceBy(5 * MINUTE_MS);

@@ -1,7 +1,6 @@
 import { getSessionExpiry } from '@vos/domain/auth/session-expiry';
 import { parseIndianMobile } from '@vos/domain/values/phone';
 import type { Context } from '../../context';
-import { runTransaction } from '../../db/database';
 import { getOnlyRow } from '../../db/rows';
 import { ApiError } from '../../http/api-error';
 import type { RouteRequest } from '../../http/router';
@@ -13,9 +12,8 @@ import { userJson } from './user-json';
 export async function signIn(context: Context, { body, now }: RouteRequest<'POST /auth/session'>) {
   const phone = parseIndianMobile(body.phone);
   if (!phone) throw new ApiError('PHONE_INVALID');
-  await redeemCode(context, { recipient: phone, typedCode: body.code, now });
 
-  return runTransaction(context.db, async (tx) => {
+  return redeemCode(context, { recipient: phone, typedCode: body.code, now }, async (tx) => {
     const fields = { phone, language: body.language };
     const { user } = await tx
       .insert(users)
@@ -26,15 +24,13 @@ export async function signIn(context: Context, { body, now }: RouteRequest<'POST
 
     const token = generateSessionToken();
     const expiresAt = getSessionExpiry(now, now);
-    await tx
-      .insert(sessions)
-      .values({
-        userId: user.id,
-        tokenHash: hashSessionToken(token),
-        createdAt: now,
-        lastUsedAt: now,
-        expiresAt,
-      });
+    await tx.insert(sessions).values({
+      userId: user.id,
+      tokenHash: hashSessionToken(token),
+      createdAt: now,
+      lastUsedAt: now,
+      expiresAt,
+    });
     return { token, expiresAt: expiresAt.toISOString(), user };
   });
 }

@@ -15,6 +15,8 @@ export async function confirmEmail(
   // A repeat after a lost reply succeeds, although its code is used up.
   const isConfirmed =
     (await db.$count(users, and(eq(users.id, userId), eq(users.email, email)))) > 0;
-  if (!isConfirmed) await redeemCode(context, { recipient, typedCode: body.code, now });
-  return updateProfile(db, userId, { email });
+  if (isConfirmed) return updateProfile(db, userId, { email });
+  return redeemCode(context, { recipient, typedCode: body.code, now }, (tx) =>
+    updateProfile(tx, userId, { email }),
+  );
 }
