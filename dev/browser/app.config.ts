@@ -1,4 +1,4 @@
 import 'tsx/cjs';
-import config from '@vos/mobile/app.config';
+import { appIdentity } from '@vos/mobile/config/build-app-config';
 
-export default { ...config, platforms: ['web'] };
+export default { ...appIdentity, platforms: ['web'] };

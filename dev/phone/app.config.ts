@@ -1,3 +1,4 @@
 import 'tsx/cjs';
+import { buildAppConfig } from '@vos/mobile/config/build-app-config';
 
-export { default } from '@vos/mobile/app.config';
+export default buildAppConfig(process.env, '../../mobile/assets');

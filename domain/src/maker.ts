@@ -3,6 +3,12 @@ export const maker = {
   name: { en: 'Tarang Motors', hi: 'तरंग मोटर्स' },
   accent: { light: '#0B5566', dark: '#7CCFDE' },
   helpline: '18000000000',
+  /** The Android package name and the iOS bundle identifier. */
+  appId: 'com.example.tarang',
+  /** The number that App Store Connect gives the app. */
+  appStoreId: '0000000000',
+  /** Deep links are `<linkScheme>://<screen>/<id>`. */
+  linkScheme: 'tarang',
   /** Paint colours by their catalogue name in lower case. */
   paints: {
     'monsoon blue': '#27567F',
