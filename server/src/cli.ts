@@ -1,4 +1,5 @@
-import { Argument, Command } from 'commander';
+import { DAY_MS } from '@vos/domain/values/duration';
+import { Argument, Command, InvalidArgumentError } from 'commander';
 import { checkDatabaseConnections, checkMigrations } from './check-deployment';
 import { ImportError } from './commands/import/import-error';
 import { IMPORT_KINDS, type ImportKindName } from './commands/import/kinds';
@@ -7,6 +8,7 @@ import { createDatabase, createPool, type Database } from './db/database';
 import { grantStaffRole } from './db/grant-staff-role';
 import { migrateDatabase } from './db/migrate';
 import { staffGrants } from './features';
+import { listCrashReports } from './features/crash-reports/list-crash-reports';
 import {
   ConfigurationError,
   DATABASE_SETTING_SPECS,
@@ -29,6 +31,11 @@ async function withMigratedDatabase(work: (db: Database) => Promise<void>): Prom
   } finally {
     await pool.end();
   }
+}
+
+function parsePositiveInteger(text: string): number {
+  if (/^[1-9]\d{0,4}$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('Expected a positive integer below 100000.');
 }
 
 const program = new Command('npm run operator --')
@@ -73,6 +80,19 @@ program
       });
       const summary = `${addedCount} added, ${updatedCount} updated, ${unchangedCount} left unchanged`;
       console.log(`${kindName}: ${summary}${dryRun ? ' (dry run: nothing was saved)' : ''}`);
+    }),
+  );
+
+program
+  .command('crash-reports')
+  .description("print the app's recent crash reports, newest first, one JSON object a line")
+  .option('--days <count>', 'how many days to cover', parsePositiveInteger, 7)
+  .option('--limit <count>', 'the most reports to print', parsePositiveInteger, 100)
+  .action(({ days, limit }: { days: number; limit: number }) =>
+    withMigratedDatabase(async (db) => {
+      const since = new Date(Date.now() - days * DAY_MS);
+      for (const report of await listCrashReports(db, { since, limit }))
+        console.log(JSON.stringify(report));
     }),
   );
 

@@ -1,4 +1,3 @@
-import { maker } from '@vos/domain/maker';
 import { cleanEnv, host, str, type CleanedEnv } from 'envalid';
 import {
   addressRanges,
@@ -44,7 +43,7 @@ export const SETTING_SPECS = {
   SMS_SENDER: str(),
   PUSH_SENDER: str({ default: undefined }),
   SMTP_URL: smtpUrl({ default: undefined }),
-  HELPLINE: phoneNumber({ default: maker.helpline }),
+  HELPLINE: phoneNumber({ default: undefined }),
   MINIMUM_APP_VERSION: version({ default: '1.0.0' }),
 };
 

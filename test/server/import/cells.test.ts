@@ -3,7 +3,14 @@ import { cleanCell, parseCell } from '@vos/server/commands/import/cell';
 import { dateCell } from '@vos/server/commands/import/date-cell';
 import { hoursCell } from '@vos/server/commands/import/hours-cell';
 import { kilometresCell, latitudeCell, rupeesCell } from '@vos/server/commands/import/number-cells';
-import { mobileCell, phoneCell, textCell, vinCell } from '@vos/server/commands/import/text-cells';
+import {
+  enumCell,
+  mobileCell,
+  phoneCell,
+  referenceCell,
+  textCell,
+  vinCell,
+} from '@vos/server/commands/import/text-cells';
 import { format } from 'date-fns';
 import fc from 'fast-check';
 
@@ -14,7 +21,9 @@ const CELL_TYPES = {
   latitude: latitudeCell,
   mobile: mobileCell,
   phone: phoneCell,
+  reference: referenceCell(20),
   rupees: rupeesCell,
+  stage: enumCell('booking_stage', ['IN_TRANSIT']),
   text: textCell(20),
   vin: vinCell,
 };
@@ -39,6 +48,8 @@ test.each([
   ['phone', '(020) 0000-0101', '+912000000101'],
   ['phone', '2000000101', '+912000000101'],
   ['phone', '1800 000 0000', '18000000000'],
+  ['reference', 'bk–240117', 'BK-240117'],
+  ['stage', 'In transit.', 'IN_TRANSIT'],
   ['latitude', '18,559', 18.559],
   ['vin', 'mat7rg 00000900001', 'MAT7RG00000900001'],
   ['hours', '9 AM to 12:30 PM', '{09:00,12:30}'],
@@ -66,6 +77,8 @@ test.each([
   ['rupees', '-500', 'not an amount'],
   ['km', '12.000', 'not a whole number'],
   ['km', '10,00,000', 'from 0 to 999999'],
+  ['reference', 'एमएच 12 AB 4521', 'may hold only A to Z'],
+  ['stage', 'Shipped', 'not one of IN_TRANSIT'],
   ['latitude', '73.7868', 'not in India'],
   ['hours', '9-6', 'neither Closed nor hours'],
   ['hours', '2-6 pm', 'neither Closed nor hours'],

@@ -35,6 +35,7 @@ test.each([
   ['empty rows', () => `${HEADER}\n\n,,,,\n${row}\n , ,\n`],
   ['another header case', () => `VIN, Phone ,MODEL,Variant,Delivered On\n${row}`],
   ['extra and empty columns', () => `S. No.,,${HEADER},,\n1,,${row},,`],
+  ['spaces around quoted cells', () => `${HEADER}\n"${row.replaceAll(',', '" , "')}"`],
   ['a repeated header', () => `${HEADER}\n${row}\n${HEADER}`],
   ['another case of the model', () => `${HEADER}\n${row.replace('Shikhar', 'SHIKHAR')}`],
 ])('a file with %s is read like a clean one', async (_, buildContent) => {

@@ -11,7 +11,8 @@ export function readRecords(path: string, options: Options): AsyncIterable<strin
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
-    ltrim: options.delimiter !== '\t',
+    // Allows spaces around a quoted cell. It would also consume tabs, and so shift empty cells.
+    trim: options.delimiter !== '\t',
     max_record_size: MAX_RECORD_BYTES,
     ...options,
   });

@@ -18,7 +18,9 @@ interface ImportRequest {
 function throwFileError(error: unknown): never {
   if (error instanceof CsvError) {
     const rowNumber = Number(error.records) + 1;
-    throw new ImportError(`Row ${rowNumber} has a quotation mark that is never closed`);
+    throw new ImportError(
+      `Row ${rowNumber} has a quotation mark that is misplaced or never closed`,
+    );
   }
   const { path, message } = error as NodeJS.ErrnoException;
   throw path ? new ImportError(`Cannot read the file: ${message}`) : error;

@@ -4,6 +4,7 @@ import type { CellType } from './cell';
 
 // Cell types are nouns, as column builders are.
 
+const REFERENCE = /^#?[A-Z\d][A-Z\d ./_#-]*$/;
 const TOLL_FREE_NUMBER = /^18[06]0\d{6,9}$/;
 const TEN_DIGIT_NUMBER = /^(?:\+91|0091|91|0)?([1-9]\d{9})$/;
 const ZERO_FRACTION = /(?<=\d{10})\.0+$/;
@@ -18,8 +19,11 @@ export const textCell = (maxLength: number): CellType => ({
 export const referenceCell = (maxLength: number): CellType => ({
   sqlType: 'text',
   parseText(text) {
-    const reference = normalizeTypedText(text).toUpperCase();
-    if (!/[A-Z\d]/.test(reference)) return { error: 'has no Latin letter or digit' };
+    const reference = normalizeTypedText(text)
+      .toUpperCase()
+      .replace(/\p{Dash}/gu, '-');
+    if (!REFERENCE.test(reference))
+      return { error: 'may hold only A to Z, digits, spaces and the marks - / . _ #' };
     return textCell(maxLength).parseText(reference);
   },
 });
@@ -55,7 +59,7 @@ export const phoneCell: CellType = {
 };
 
 function toEnumLabel(text: string): string {
-  return text.trim().toUpperCase().replace(/[ -]/g, '_');
+  return normalizeTypedText(text).toUpperCase().replace(/\.$/, '').replace(/[ -]/g, '_');
 }
 
 export const enumCell = (sqlType: string, labels: readonly string[]): CellType => ({
