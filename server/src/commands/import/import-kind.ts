@@ -22,7 +22,7 @@ export interface ImportKind {
   /** SQL expressions on which no two rows may agree, by the column that the error names. */
   uniqueKeys: Record<string, string>;
   checks?: RowCheck[];
-  /** An INSERT … ON CONFLICT that affects only new and changed rows. */
+  /** An INSERT, with or without ON CONFLICT, that affects only new and changed rows. */
   upsert: string;
   /** Statements that write dependent tables. */
   afterUpsert?: string;

@@ -1,11 +1,22 @@
 import { CsvError } from 'csv-parse';
 import { stat } from 'node:fs/promises';
-import type pg from 'pg';
+import pg from 'pg';
 import { getOnlyRow } from '../../db/rows';
 import { checkStagedRows } from './check-staged-rows';
 import { createRowProblemsError, ImportError } from './import-error';
 import type { ImportKind } from './import-kind';
 import { stageRows } from './stage-rows';
+
+// The lock makes imports take turns, so that none invalidates the checks of another.
+const BEGIN_IMPORT = `
+  BEGIN;
+  SET LOCAL app.bulk_import = 'on';
+  SET LOCAL statement_timeout = 0;
+  SET LOCAL work_mem = '64MB';
+  SET LOCAL jit = off;
+  SELECT pg_advisory_xact_lock(hashtext('import'))`;
+
+const INTEGRITY_VIOLATION_CLASS = '23';
 
 interface ImportRequest {
   kind: ImportKind;
@@ -22,6 +33,8 @@ function throwFileError(error: unknown): never {
       `Row ${rowNumber} has a quotation mark that is misplaced or never closed`,
     );
   }
+  if (error instanceof pg.DatabaseError && error.code?.startsWith(INTEGRITY_VIOLATION_CLASS))
+    throw new ImportError(`Nothing was imported: ${error.message}. ${error.detail ?? ''}`);
   const { path, message } = error as NodeJS.ErrnoException;
   throw path ? new ImportError(`Cannot read the file: ${message}`) : error;
 }
@@ -54,7 +67,7 @@ async function loadFile(client: pg.ClientBase, { kind, path, reportProgress }: I
 export async function runImport(pool: pg.Pool, request: ImportRequest) {
   const client = await pool.connect();
   try {
-    await client.query("BEGIN; SET LOCAL statement_timeout = 0; SET LOCAL app.bulk_import = 'on'");
+    await client.query(BEGIN_IMPORT);
     const counts = await loadFile(client, request).catch(throwFileError);
     await client.query(request.isDryRun ? 'ROLLBACK' : 'COMMIT');
     return counts;

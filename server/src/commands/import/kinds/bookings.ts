@@ -60,6 +60,5 @@ export const bookingImport: ImportKind = {
     FROM staged
     JOIN dealers ON dealers.code = dealer_code
     CROSS JOIN timezone('Asia/Kolkata', booked_on::timestamp) AS booked_at
-    WHERE ${IS_NEW}
-    ON CONFLICT DO NOTHING`,
+    WHERE ${IS_NEW}`,
 };

@@ -42,6 +42,5 @@ export const ownerImport: ImportKind = {
            delivered_on, coalesce(odometer_km, 0)
     FROM staged
     LEFT JOIN dealers ON dealers.code = dealer_code
-    WHERE ${IS_NEW}
-    ON CONFLICT DO NOTHING`,
+    WHERE ${IS_NEW}`,
 };
