@@ -25,7 +25,7 @@ BEGIN
 
   IF NEW.is_urgent THEN
     PERFORM graphile_worker.add_job(
-      'send_urgent_push', json_build_object('notificationId', NEW.id), max_attempts => 8, priority => -10);
+      'send_urgent_push', json_build_object('notificationId', NEW.id), max_attempts => 30, priority => -10);
     RETURN NULL;
   END IF;
 
@@ -33,7 +33,7 @@ BEGIN
   PERFORM set_config('app.queued_push_count', (queued_count + 1)::text, true);
   IF queued_count % 100 = 0 THEN
     PERFORM graphile_worker.add_job(
-      'send_push_batch', json_build_object('batchId', gen_random_uuid()), max_attempts => 10, priority => 10);
+      'send_push_batch', json_build_object('batchId', gen_random_uuid()), max_attempts => 600, priority => 10);
   END IF;
   RETURN NULL;
 END $$;

@@ -4,7 +4,7 @@ import type { Context } from './context';
 import { createDatabase, createRequestPool } from './db/database';
 import { features } from './features';
 import { createAuthenticator } from './features/auth/create-authenticator';
-import { BULK_PUSH_TASKS } from './features/push/feature';
+import { PUSH_TASK_GROUPS } from './features/push/feature';
 import { buildApp } from './http/build-app';
 import { closeApp } from './http/close-app';
 import { createRouter } from './http/create-router';
@@ -62,7 +62,7 @@ export async function startServer(settings: Settings, services: Services): Promi
   );
   const directDatabaseUrl = getDirectDatabaseUrl(settings);
   const stopChangeListener = await startChangeListener(directDatabaseUrl, sockets, logger);
-  const stopJobRunner = await startJobRunner(context, features, BULK_PUSH_TASKS);
+  const stopJobRunner = await startJobRunner(context, features, PUSH_TASK_GROUPS);
 
   return {
     url,

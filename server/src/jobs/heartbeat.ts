@@ -2,12 +2,13 @@ import type pg from 'pg';
 
 interface Runner {
   id: string;
-  isIdle: boolean;
+  runningJobIds: string[];
 }
 
 /**
  * Records that `runner` is alive, and frees jobs that graphile-worker would leave locked for four
  * hours: those of a killed process, and those that ended while the database was unreachable.
+ * Unlocking is per runner, so in the second case a job still running may run twice.
  */
 export async function sendHeartbeat(pool: pg.Pool, runner: Runner): Promise<void> {
   await pool.query(
@@ -20,8 +21,8 @@ export async function sendHeartbeat(pool: pg.Pool, runner: Runner): Promise<void
     `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
      FROM graphile_worker.jobs
      WHERE locked_at < now() - interval '1 minute'
-       AND (locked_by NOT IN (SELECT id FROM job_runners) OR (locked_by = $1 AND $2))
+       AND (locked_by NOT IN (SELECT id FROM job_runners) OR (locked_by = $1 AND id <> ALL ($2)))
      HAVING count(*) > 0`,
-    [runner.id, runner.isIdle],
+    [runner.id, runner.runningJobIds],
   );
 }

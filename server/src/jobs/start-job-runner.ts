@@ -12,24 +12,24 @@ import type { Context } from '../context';
 import { createPool } from '../db/database';
 import type { Feature } from '../feature';
 import { getDirectDatabaseUrl } from '../settings';
+import { handleOutageRejections } from './handle-outage-rejections';
 import { sendHeartbeat } from './heartbeat';
 
 const GENERAL_WORKER_COUNT = 8;
-const BULK_WORKER_COUNT = 3;
-// Each of the two worker pools holds one connection for LISTEN.
-const CONNECTION_COUNT = 4;
+const DEDICATED_WORKER_COUNT = 3;
+const QUERY_CONNECTION_COUNT = 2;
 const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 
 async function startWorkerPool({ logger }: Context, pgPool: pg.Pool, options: RunnerOptions) {
   const events: WorkerEvents = new EventEmitter();
   let heartbeatTimer: NodeJS.Timeout | undefined;
-  let runningJobCount = 0;
+  const runningJobIds = new Set<string>();
 
-  events.on('job:start', () => (runningJobCount += 1));
-  events.on('job:complete', () => (runningJobCount -= 1));
+  events.on('job:start', ({ job }) => runningJobIds.add(job.id));
+  events.on('job:complete', ({ job }) => runningJobIds.delete(job.id));
   events.on('pool:create', ({ workerPool }) => {
     heartbeatTimer = setInterval(() => {
-      sendHeartbeat(pgPool, { id: workerPool.id, isIdle: runningJobCount === 0 }).catch(
+      sendHeartbeat(pgPool, { id: workerPool.id, runningJobIds: [...runningJobIds] }).catch(
         (error: unknown) => logger.warn({ err: error }, 'job heartbeat failed'),
       );
     }, HEARTBEAT_INTERVAL_MS);
@@ -55,31 +55,42 @@ async function startWorkerPool({ logger }: Context, pgPool: pg.Pool, options: Ru
 
 /**
  * Runs the features' jobs and schedules, and returns a function that stops after the running jobs.
- * The tasks in `bulkTaskNames` get workers of their own, so that their backlog delays no other job.
+ * Each of `dedicatedTaskGroups` gets its own workers, so it neither delays nor waits for other jobs.
  */
 export async function startJobRunner(
   context: Context,
   features: Feature[],
-  bulkTaskNames: string[],
+  dedicatedTaskGroups: string[][],
 ) {
-  const pgPool = createPool(getDirectDatabaseUrl(context.settings), { max: CONNECTION_COUNT });
   const tasks = features.flatMap((feature) => Object.entries(feature.createTasks?.(context) ?? {}));
+  const dedicatedNames = dedicatedTaskGroups.flat();
+  const workerPools: RunnerOptions[] = [
+    {
+      concurrency: GENERAL_WORKER_COUNT,
+      taskList: Object.fromEntries(tasks.filter(([name]) => !dedicatedNames.includes(name))),
+      parsedCronItems: parseCronItems(features.flatMap((feature) => feature.schedules ?? [])),
+    },
+    ...dedicatedTaskGroups.map((group) => ({
+      concurrency: DEDICATED_WORKER_COUNT,
+      taskList: Object.fromEntries(tasks.filter(([name]) => group.includes(name))),
+      parsedCronItems: [],
+    })),
+  ];
 
-  const stopGeneralWorkers = await startWorkerPool(context, pgPool, {
-    concurrency: GENERAL_WORKER_COUNT,
-    taskList: Object.fromEntries(tasks.filter(([name]) => !bulkTaskNames.includes(name))),
-    parsedCronItems: parseCronItems(features.flatMap((feature) => feature.schedules ?? [])),
+  // Each worker pool holds one connection for LISTEN.
+  const pgPool = createPool(getDirectDatabaseUrl(context.settings), {
+    max: workerPools.length + QUERY_CONNECTION_COUNT,
   });
-  const stopBulkWorkers = await startWorkerPool(context, pgPool, {
-    concurrency: BULK_WORKER_COUNT,
-    taskList: Object.fromEntries(tasks.filter(([name]) => bulkTaskNames.includes(name))),
-    parsedCronItems: [],
-  });
+  const uninstallRejectionHandler = handleOutageRejections(context.logger);
+  const stopFunctions: (() => Promise<void>)[] = [];
+  for (const options of workerPools)
+    stopFunctions.push(await startWorkerPool(context, pgPool, options));
 
   return async function stopJobRunner(): Promise<void> {
-    await Promise.all([stopGeneralWorkers(), stopBulkWorkers()]);
-    // graphile-worker 0.17 does not await the query that ends a job, and `end` drops queued queries.
+    await Promise.all(stopFunctions.map((stopWorkerPool) => stopWorkerPool()));
+    // Waits behind the unawaited queries that end jobs, which `end` would drop from the pool's queue.
     await Promise.allSettled([pgPool.query('SELECT 1')]);
     await pgPool.end();
+    uninstallRejectionHandler();
   };
 }

@@ -14,13 +14,14 @@ async function createLockedJob(heartbeatAge) {
   await backend.admin.query(`SELECT graphile_worker.add_job('unhandled', job_key => $1)`, [
     runnerId,
   ]);
-  await backend.admin.query(
+  const { rows } = await backend.admin.query(
     `UPDATE graphile_worker._private_jobs
      SET locked_by = $1, locked_at = now() - interval '2 minutes'
-     WHERE key = $1`,
+     WHERE key = $1
+     RETURNING id`,
     [runnerId],
   );
-  return runnerId;
+  return { runnerId, jobId: rows[0].id };
 }
 
 async function hasLockedJob(runnerId) {
@@ -31,26 +32,26 @@ async function hasLockedJob(runnerId) {
 }
 
 test('the job of a runner silent for over a minute is unlocked', async () => {
-  const runnerId = await createLockedJob('61 seconds');
+  const { runnerId } = await createLockedJob('61 seconds');
 
-  await sendHeartbeat(backend.admin, { id: 'other', isIdle: true });
+  await sendHeartbeat(backend.admin, { id: 'other', runningJobIds: [] });
 
   expect(await hasLockedJob(runnerId)).toBe(false);
 });
 
 test('the long job of a live runner stays locked', async () => {
-  const runnerId = await createLockedJob('15 seconds');
+  const { runnerId, jobId } = await createLockedJob('15 seconds');
 
-  await sendHeartbeat(backend.admin, { id: 'other', isIdle: true });
-  await sendHeartbeat(backend.admin, { id: runnerId, isIdle: false });
+  await sendHeartbeat(backend.admin, { id: 'other', runningJobIds: [] });
+  await sendHeartbeat(backend.admin, { id: runnerId, runningJobIds: [jobId] });
 
   expect(await hasLockedJob(runnerId)).toBe(true);
 });
 
-test('an idle runner unlocks a job whose end it could not record', async () => {
-  const runnerId = await createLockedJob('15 seconds');
+test('a runner unlocks a job whose end it could not record', async () => {
+  const { runnerId } = await createLockedJob('15 seconds');
 
-  await sendHeartbeat(backend.admin, { id: runnerId, isIdle: true });
+  await sendHeartbeat(backend.admin, { id: runnerId, runningJobIds: [] });
 
   expect(await hasLockedJob(runnerId)).toBe(false);
 });

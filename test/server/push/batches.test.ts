@@ -104,6 +104,17 @@ test('only the deferred message of a batch is sent again', async () => {
   expect(listBatchSizes()).toEqual([3, 1]);
 });
 
+test('after a long outage, a push is retried within two minutes', async () => {
+  await backend.admin.query(`
+    SELECT graphile_worker.add_job('send_push_batch', job_key => 'backoff', run_at => now() + interval '1 hour')`);
+
+  await backend.runTask('limit_push_retry_delays');
+
+  const { rows } = await backend.admin.query(`
+    SELECT run_at <= now() + interval '2 minutes' AS "isDueSoon" FROM graphile_worker.remove_job('backoff')`);
+  expect(rows).toEqual([{ isDueSoon: true }]);
+});
+
 test('a refused message is dropped and the token kept', async () => {
   sendSpy.mockResolvedValueOnce([{ status: 'refused', code: 'InvalidCredentials' }]);
 

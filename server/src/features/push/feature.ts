@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature';
 import { checkPushReceipts, type ReceiptCheck } from './check-push-receipts';
 import { deleteAbandonedPushes } from './delete-abandoned-pushes';
+import { limitRetryDelays } from './limit-retry-delays';
 import { registerPushToken } from './register-push-token';
 import { sendPushBatch } from './send-push-batch';
 import { PushDeferredError, sendPushes } from './send-pushes';
@@ -15,7 +16,8 @@ declare global {
   }
 }
 
-export const BULK_PUSH_TASKS = ['send_push_batch', 'check_push_receipts'];
+/** Each group runs on workers of its own. */
+export const PUSH_TASK_GROUPS = [['send_urgent_push'], ['send_push_batch', 'check_push_receipts']];
 
 export const pushFeature: Feature = {
   registerRoutes(router, context) {
@@ -29,8 +31,12 @@ export const pushFeature: Feature = {
     },
     send_push_batch: ({ batchId }) => sendPushBatch(context, batchId),
     check_push_receipts: (check) => checkPushReceipts(context, check),
+    limit_push_retry_delays: () => limitRetryDelays(context),
     delete_abandoned_pushes: () => deleteAbandonedPushes(context),
   }),
 
-  schedules: [{ task: 'delete_abandoned_pushes', match: '10 21 * * *' }],
+  schedules: [
+    { task: 'limit_push_retry_delays', match: '* * * * *' },
+    { task: 'delete_abandoned_pushes', match: '10 21 * * *' },
+  ],
 };
