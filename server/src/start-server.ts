@@ -50,7 +50,7 @@ export async function startServer(settings: Settings, services: Services): Promi
 
   const app = await buildApp(context);
   const metricsUrl = await serveMetrics(app, context);
-  await registerLiveRoute(app, sockets, (token) =>
+  registerLiveRoute(app, sockets, (token) =>
     authenticator.authenticateToken(token, services.clock.now()),
   );
   const router = createRouter(app, context, authenticator);

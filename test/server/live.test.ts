@@ -63,6 +63,15 @@ test('signing out closes the socket with 4401', async () => {
   expect(await waitUntil(() => connection.closeCode)).toBe(4401);
 });
 
+test('an oversize message closes only its own socket', async () => {
+  const { customer, connection } = await connectBuyer();
+
+  connection.socket.send('x'.repeat(2000));
+  await waitUntil(() => connection.closeCode);
+
+  expect((await customer.get('/me')).status).toBe(200);
+});
+
 test('a ping is answered', async () => {
   const { connection } = await connectBuyer();
 

@@ -1,10 +1,16 @@
-import websocket, { type WebSocket } from '@fastify/websocket';
 import { LIVE_PATH, PING_INTERVAL_MS, UNAUTHENTICATED_CLOSE_CODE } from '@vos/domain/live/messages';
 import { SECOND_MS } from '@vos/domain/values/duration';
 import type { FastifyInstance } from 'fastify';
+import { WebSocketServer, type WebSocket } from 'ws';
 import { ApiError } from '../http/api-error';
 import type { Session } from '../http/authenticator';
 import { sendMessage, type SocketRegistry } from './socket-registry';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    websocketServer: WebSocketServer;
+  }
+}
 
 const MAX_MESSAGE_BYTES = 1024;
 const AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;
@@ -30,6 +36,7 @@ function serveSocket(
 ): void {
   let timeout = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(timeout));
+  socket.on('error', () => socket.terminate());
 
   function acceptSession(session: Session): void {
     if (socket.readyState !== socket.OPEN) return;
@@ -50,20 +57,26 @@ function serveSocket(
   });
 }
 
-export async function registerLiveRoute(
+/** Upgrades outside Fastify's router, whose request objects would live as long as each socket. */
+export function registerLiveRoute(
   app: FastifyInstance,
   registry: SocketRegistry,
   authenticateToken: AuthenticateToken,
-): Promise<void> {
-  await app.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
-    // A closing handshake with a phone that has lost its signal would delay the stop by 30 s.
-    preClose(done) {
-      for (const socket of app.websocketServer.clients) socket.terminate();
-      app.websocketServer.close(() => done());
-    },
+): void {
+  const server = new WebSocketServer({
+    noServer: true,
+    path: LIVE_PATH,
+    maxPayload: MAX_MESSAGE_BYTES,
   });
-  app.get(LIVE_PATH, { websocket: true }, (socket) =>
-    serveSocket(socket, registry, authenticateToken),
+  const acceptSocket = (socket: WebSocket) => serveSocket(socket, registry, authenticateToken);
+  app.decorate('websocketServer', server);
+  app.server.on('upgrade', (request, stream, head) =>
+    server.handleUpgrade(request, stream, head, acceptSocket),
   );
+
+  // A closing handshake with a phone that has lost its signal would delay the stop by 30 s.
+  app.addHook('preClose', (done) => {
+    for (const socket of server.clients) socket.terminate();
+    server.close(() => done());
+  });
 }

@@ -1,9 +1,9 @@
-import type { WebSocket } from '@fastify/websocket';
 import {
   UNAUTHENTICATED_CLOSE_CODE,
   type ServerMessage,
   type Topic,
 } from '@vos/domain/live/messages';
+import type { WebSocket } from 'ws';
 import type { Authenticator, Session } from '../http/authenticator';
 
 /** The payload of the database's `publish_change`. The topic `session` reports an ended session. */
