@@ -57,12 +57,12 @@ test('pushes of separate transactions share a batch', async () => {
   expect(listBatchSizes().length).toBeLessThanOrEqual(2 * BULK_WORKER_COUNT);
 });
 
-test('two servers together send at most 500 pushes a second', async () => {
+test('two servers together send at most 400 pushes a second', async () => {
   const otherServer = await backend.startAnotherServer();
   const startTime = performance.now();
 
-  await queueNotifications(backend, customer, { count: 1000 });
-  await waitUntil(() => listPushes().length === 1000);
+  await queueNotifications(backend, customer, { count: 800 });
+  await waitUntil(() => listPushes().length === 800);
   const elapsedMs = performance.now() - startTime;
   await waitForJobs(backend);
   await otherServer.stop();

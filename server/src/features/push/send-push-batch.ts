@@ -7,8 +7,8 @@ import { MAX_PUSH_BATCH_SIZE } from '../../ports/push-sender';
 import { PushDeferredError, sendPushes } from './send-pushes';
 import { pendingPushes, pushRateLimit } from './tables';
 
-// Expo allows 600, which leaves room for urgent pushes.
-const MESSAGES_PER_SECOND = 500;
+// Expo allows 600. The margin is for urgent pushes, and for a batch that leaves late.
+const MESSAGES_PER_SECOND = 400;
 
 /** Returns the batch's notification ids: those of an earlier attempt, else the oldest unclaimed. */
 async function claimBatch(db: Database, batchId: string): Promise<string[]> {
