@@ -7,30 +7,43 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { Camera, CapturedPhoto, CaptureResult } from '../ports/camera';
 import { deleteCacheDirectory } from './delete-cache-directory';
 
 // Quality 1 spares the picker from compressing a photo that the app encodes again anyway.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 
+const IOS_DISMISSAL_DURATION_MS = 700;
+
 function getPhoto({ assets }: ImagePickerResult): CapturedPhoto | undefined {
   const asset = assets?.[0];
   return asset && { uri: asset.uri, isPng: asset.mimeType === 'image/png' };
 }
 
-function toCaptureResult(result: ImagePickerResult): CaptureResult {
-  const photo = getPhoto(result);
+/**
+ * On iOS the picker reports its result before its closing animation, and nothing reports the end.
+ * UIKit ignores a dismissal of the `Modal` below it meanwhile, which would then block every touch.
+ */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios')
+    await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
+async function readCaptureResult(picking: Promise<ImagePickerResult>): Promise<CaptureResult> {
+  const photo = getPhoto(await picking);
+  await waitForDismissal();
   return photo ? { status: 'captured', photo } : { status: 'cancelled' };
 }
 
 export const phoneCamera: Camera = {
   async capturePhoto(source) {
     // The system's photo picker needs no permission.
-    if (source === 'gallery') return toCaptureResult(await launchImageLibraryAsync(PICKER_OPTIONS));
+    if (source === 'gallery') return readCaptureResult(launchImageLibraryAsync(PICKER_OPTIONS));
 
     if (!(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const cameraType = source === 'frontCamera' ? CameraType.front : CameraType.back;
-    return toCaptureResult(await launchCameraAsync({ ...PICKER_OPTIONS, cameraType }));
+    return readCaptureResult(launchCameraAsync({ ...PICKER_OPTIONS, cameraType }));
   },
 
   async takePendingPhoto() {

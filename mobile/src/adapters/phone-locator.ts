@@ -3,6 +3,7 @@ import {
   Accuracy,
   enableNetworkProviderAsync,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
@@ -39,9 +40,15 @@ async function enableLocationServices(): Promise<boolean> {
   return hasServicesEnabledAsync();
 }
 
+/** On Android, a request pauses the app, and prompts again after an approximate grant. */
+async function ensurePermission(): Promise<boolean> {
+  if ((await getForegroundPermissionsAsync()).granted) return true;
+  return (await requestForegroundPermissionsAsync()).granted;
+}
+
 async function readPosition(): Promise<LocationResult> {
   if (!(await enableLocationServices())) return { status: 'disabled' };
-  if (!(await requestForegroundPermissionsAsync()).granted) return { status: 'denied' };
+  if (!(await ensurePermission())) return { status: 'denied' };
 
   const location =
     (await readRecentPosition(PRECISE_ACCURACY_METRES)) ??

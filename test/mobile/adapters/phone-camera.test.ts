@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { phoneCamera } from '../../../mobile/src/adapters/phone-camera';
 
 jest.mock('expo-image-picker/src/ExponentImagePicker', () => ({
@@ -11,6 +12,8 @@ const picker = jest.requireMock('expo-image-picker/src/ExponentImagePicker');
 
 const uri = 'file:///cache/ImagePicker/photo';
 const buildResult = (mimeType) => ({ canceled: false, assets: [{ uri, mimeType }] });
+
+afterEach(() => jest.useRealTimers());
 
 test('a refused permission is reported as denied', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
@@ -50,4 +53,15 @@ test("deleting temporary files removes the picker's cache directory", async () =
   await phoneCamera.deleteTemporaryFiles();
 
   expect(directory.exists).toBe(false);
+});
+
+test("a photo is withheld during the picker's closing animation only on iOS", async () => {
+  jest.useFakeTimers();
+  const onResult = jest.fn();
+  picker.launchImageLibraryAsync.mockResolvedValue(buildResult('image/jpeg'));
+
+  phoneCamera.capturePhoto('gallery').then(onResult);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });

@@ -34,6 +34,7 @@ beforeEach(() => {
   Object.assign(nativeModule, {
     hasServicesEnabledAsync: async () => true,
     enableNetworkProviderAsync: () => Promise.reject(new Error('Unsatisfied device settings')),
+    getForegroundPermissionsAsync: async () => ({ granted: false }),
     requestForegroundPermissionsAsync: async () => ({ granted: true }),
     getLastKnownPositionAsync: async () => null,
     getCurrentPositionAsync: async () => buildLocation(CURRENT_LATITUDE, 8),
@@ -101,4 +102,13 @@ test('only Android offers to switch location services on', async () => {
   nativeModule.enableNetworkProviderAsync = async () => (isEnabled = true);
 
   expect((await findPosition()).status).toBe(Platform.OS === 'android' ? 'found' : 'disabled');
+});
+
+test('a granted permission is not requested again', async () => {
+  nativeModule.getForegroundPermissionsAsync = async () => ({ granted: true });
+  nativeModule.requestForegroundPermissionsAsync = jest.fn();
+
+  await findPosition();
+
+  expect(nativeModule.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

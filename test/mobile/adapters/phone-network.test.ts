@@ -1,17 +1,17 @@
 import nativeNetwork from 'expo-network/build/ExpoNetwork';
 import { AppState } from 'react-native';
 import { phoneNetwork } from '../../../mobile/src/adapters/phone-network';
-import { waitUntil } from '../../support/wait-until';
 
 jest.mock('expo-network/build/ExpoNetwork', () =>
   Object.assign(new globalThis.expo.NativeModule(), { getNetworkStateAsync: jest.fn() }),
 );
+jest.useFakeTimers();
 
 async function subscribeInState(initialState) {
   const states = [];
   nativeNetwork.getNetworkStateAsync.mockResolvedValue(initialState);
   const unsubscribe = phoneNetwork.subscribeToState((hasNetwork) => states.push(hasNetwork));
-  await waitUntil(() => states.length === 1);
+  await jest.advanceTimersByTimeAsync(0);
   return { states, unsubscribe };
 }
 
@@ -33,8 +33,26 @@ test('a change missed in the background is read on return', async () => {
 
   const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
   onAppStateChange('active');
+  await jest.advanceTimersByTimeAsync(0);
 
-  expect(await waitUntil(() => states[1])).toBe(true);
+  expect(states).toEqual([false, true]);
+});
+
+test('a network that returns without an event is found within 2 s', async () => {
+  const { states } = await subscribeInState({ isConnected: false });
+  nativeNetwork.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(states).toEqual([false, true]);
+});
+
+test('a connected phone is not polled', async () => {
+  const { states } = await subscribeInState({ isConnected: true });
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(states).toEqual([true]);
 });
 
 test('nothing is reported after unsubscribing', async () => {
