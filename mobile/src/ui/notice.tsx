@@ -7,6 +7,7 @@ import { Icon, type IconGlyph } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 import { radii, spacing, useColors, type Tone } from './theme';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 const DEFAULT_ICONS = {
   muted: Info,
@@ -24,6 +25,7 @@ interface NoticeProps {
 }
 
 export function Notice({ text, title, tone = 'muted', icon = DEFAULT_ICONS[tone] }: NoticeProps) {
+  useIosAnnouncement(tone === 'error' ? text : undefined);
   const style = {
     padding: spacing.md,
     borderRadius: radii.control,

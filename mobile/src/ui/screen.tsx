@@ -1,11 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/use-strings';
 import { IconButton } from './icon-button';
+import { KeyboardAvoider } from './keyboard-avoider';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 import { spacing, useColors } from './theme';
@@ -50,8 +51,7 @@ export function Screen({
 
   return (
     <Stack fill style={frameStyle}>
-      {/* Android is edge-to-edge and does not resize for the keyboard, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoider>
         <Row
           gap="xs"
           style={[
@@ -79,7 +79,7 @@ export function Screen({
         {footer ? (
           <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
         ) : null}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Stack } from './layout';
 import { Text } from './text';
 import { radii, typeScale, useColors } from './theme';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   label: string;
@@ -18,6 +19,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'>
 export function TextField({ label, hint, error, style, ...props }: TextFieldProps) {
   const colors = useColors();
   const message = error ?? hint;
+  useIosAnnouncement(error);
   return (
     <Stack gap="xs">
       <Text variant="label" aria-hidden>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/use-strings';
 import { IconButton } from '../../ui/icon-button';
+import { KeyboardAvoider } from '../../ui/keyboard-avoider';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radii, spacing, useColors } from '../../ui/theme';
@@ -26,31 +27,30 @@ export function SheetFrame({ title, footer, scrollRef, children }: SheetFramePro
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const sheetStyle = {
-    backgroundColor: colors.background,
-    marginTop: insets.top + spacing.md,
-    paddingBottom: insets.bottom,
-  };
+  const sheetStyle = { backgroundColor: colors.background, marginTop: insets.top + spacing.md };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-      <View role="dialog" aria-modal aria-label={title} style={[styles.sheet, sheetStyle]}>
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('close')} onPress={() => navigation.goBack()} />
-          </Row>
-          {children}
-        </ScrollView>
-        <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
-      </View>
-    </KeyboardAvoidingView>
+    <View style={{ flex: 1, backgroundColor: colors.scrim }}>
+      <KeyboardAvoider>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.sheet, sheetStyle]}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} onPress={() => navigation.goBack()} />
+            </Row>
+            {children}
+          </ScrollView>
+          <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+        </View>
+      </KeyboardAvoider>
+      <View style={{ height: insets.bottom, backgroundColor: colors.background }} />
+    </View>
   );
 }
 
