@@ -5,3 +5,15 @@ export function terminateChangeListeners(backend) {
     FROM pg_stat_activity
     WHERE datname = current_database() AND application_name = 'change-listener'`);
 }
+
+/** Runs `work` while every insert and update of `table` fails. */
+export async function runWithFailingWrites(backend, table, work) {
+  await backend.admin.query(
+    `ALTER TABLE ${table} ADD CONSTRAINT injected_failure CHECK (false) NOT VALID`,
+  );
+  try {
+    return await work();
+  } finally {
+    await backend.admin.query(`ALTER TABLE ${table} DROP CONSTRAINT injected_failure`);
+  }
+}

@@ -71,8 +71,12 @@ export const warrantyContract = {
     body: Type.Object({
       vehicleId: Id,
       planId: Id,
-      odometerKm: Type.Integer({ minimum: 0 }),
-      price: Type.Integer({ description: 'The price in paise that the buyer was shown' }),
+      odometerKm: Type.Optional(
+        Type.Integer({ minimum: 0, description: "Defaults to the vehicle's reading" }),
+      ),
+      price: Type.Optional(
+        Type.Integer({ description: 'The price in paise that the buyer was shown' }),
+      ),
     }),
     status: 201,
     response: WarrantyPurchase,

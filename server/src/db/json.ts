@@ -1,5 +1,7 @@
 import { PAGE_SIZE } from '@vos/domain/values/limits';
 import { Column, is, sql, type GetColumnData, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable } from './database';
+import { getOnlyRow } from './rows';
 
 type Field = Column | SQL;
 type Fields = Record<string, Field>;
@@ -57,4 +59,10 @@ export function toPage<Item>(rows: Item[], { query }: { query: { offset: number 
 /** A literal LIMIT: a parameter would make PostgreSQL plan a prepared statement on every call. */
 export function limitRows(rowCount = PAGE_SIZE): SQL {
   return sql`LIMIT ${rowCount}`.inlineParams();
+}
+
+/** Evaluates `expression` now, so that a write can respond with the same JSON as a read. */
+export async function fetchJson<Value>(db: Queryable, expression: SQL<Value>): Promise<Value> {
+  const { rows } = await db.execute<{ value: Value }>(sql`SELECT ${expression} AS value`);
+  return getOnlyRow(rows).value;
 }

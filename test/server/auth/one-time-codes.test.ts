@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@vos/domain/values/duration';
 import { createApiClient } from '../../support/api-client';
 import { generatePhone, readLatestCode, signInCustomer } from '../../support/customers';
+import { runWithFailingWrites } from '../../support/database-faults';
 import { setUpBackend } from '../../support/set-up-backend';
 
 const backend = setUpBackend();
@@ -36,6 +37,13 @@ describe('submitting a code', () => {
       phone,
       name: '',
     });
+  });
+
+  test('a code that starts with 0 is accepted', async () => {
+    let issued = await issueCode();
+    while (!issued.code.startsWith('0')) issued = await issueCode();
+
+    expect((await submitCode(issued.phone, issued.code)).status).toBe(200);
   });
 
   test('a code typed in Devanagari digits is accepted', async () => {
@@ -93,11 +101,7 @@ describe('submitting a code', () => {
 
   test('a sign-in that fails in the database leaves its code usable', async () => {
     const { phone, code } = await issueCode();
-    await backend.admin.query(
-      'ALTER TABLE sessions ADD CONSTRAINT injected_failure CHECK (false) NOT VALID',
-    );
-    const failed = await submitCode(phone, code);
-    await backend.admin.query('ALTER TABLE sessions DROP CONSTRAINT injected_failure');
+    const failed = await runWithFailingWrites(backend, 'sessions', () => submitCode(phone, code));
 
     expect([failed.status, (await submitCode(phone, code)).status]).toEqual([500, 200]);
   });

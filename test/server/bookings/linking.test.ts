@@ -2,6 +2,7 @@ import { HOUR_MS } from '@vos/domain/values/duration';
 import { createBooking, createLinkedBooking, moveBooking } from '../../support/builders/bookings';
 import { createOwnedVehicle, createVehicle, resellVehicle } from '../../support/builders/vehicles';
 import { generatePhone, signInCustomer } from '../../support/customers';
+import { runWithFailingWrites } from '../../support/database-faults';
 import { setUpBackend } from '../../support/set-up-backend';
 
 const backend = setUpBackend();
@@ -113,6 +114,16 @@ describe('the cap on failures', () => {
     backend.clock.advanceBy(HOUR_MS);
 
     expect((await linkReference('BK-0')).status).toBe(404);
+  });
+
+  test('a failure of the database does not count', async () => {
+    await linkUnknownReferences(9);
+    const booking = await createBooking(backend, { registered_phone: customer.phone });
+    const failed = await runWithFailingWrites(backend, 'bookings', () =>
+      linkReference(booking.booking_no),
+    );
+
+    expect([failed.status, (await linkReference(booking.booking_no)).status]).toEqual([500, 200]);
   });
 
   test('a successful link does not count', async () => {

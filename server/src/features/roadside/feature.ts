@@ -5,6 +5,8 @@ import { eraseOldLocations } from './erase-old-locations';
 import { requestHelp } from './request-help';
 import { selectRequest } from './select-requests';
 
+const EDITABLE_COLUMNS = 'status, eta_min, responder_name, responder_phone';
+
 export const roadsideFeature: Feature = {
   registerRoutes(router, context) {
     router.addRoute('POST /roadside-requests', (request) => requestHelp(context, request));
@@ -19,6 +21,10 @@ export const roadsideFeature: Feature = {
   schedules: [{ task: 'erase_roadside_locations', match: '30 5 * * *' }],
 
   staffGrants: {
-    roadside_requests: ['SELECT', 'UPDATE (status, eta_min, responder_name, responder_phone)'],
+    roadside_requests: [
+      'SELECT',
+      `INSERT (vehicle_id, issue, lat, lng, landmark, ${EDITABLE_COLUMNS})`,
+      `UPDATE (${EDITABLE_COLUMNS})`,
+    ],
   },
 };

@@ -1,12 +1,15 @@
 import type { NewRoadsideRequest } from '@vos/domain/roadside/contract';
 import { normalizeTypedText } from '@vos/domain/values/typed-text';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { runTransaction, type Queryable } from '../../db/database';
+import { matchIdempotencyKey } from '../../db/idempotency';
+import { getOnlyRow } from '../../db/rows';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { RouteRequest } from '../../http/router';
-import { vehicles } from '../vehicles/tables';
-import { findOwnRequest, isRequestLive } from './select-requests';
+import { lockCustomer } from '../auth/lock-customer';
+import { lockOwnVehicle } from '../vehicles/lock-own-vehicle';
+import { findRequest, isRequestLive } from './select-requests';
 import { roadsideRequests as requests } from './tables';
 
 function readLocation(body: NewRoadsideRequest) {
@@ -20,16 +23,6 @@ function readLocation(body: NewRoadsideRequest) {
   return { landmark };
 }
 
-/** Serializes requests for the vehicle with each other and with its resale. */
-async function lockOwnVehicle(tx: Queryable, userId: string, vehicleId: string): Promise<void> {
-  const [vehicle] = await tx
-    .select({ id: vehicles.id })
-    .from(vehicles)
-    .where(and(eq(vehicles.id, vehicleId), eq(vehicles.userId, userId)))
-    .for('no key update');
-  requireFound(vehicle);
-}
-
 async function refuseSecondRequest(tx: Queryable, vehicleId: string): Promise<void> {
   const [liveRequest] = await tx
     .select({ id: requests.id })
@@ -38,28 +31,23 @@ async function refuseSecondRequest(tx: Queryable, vehicleId: string): Promise<vo
   if (liveRequest) throw new ApiError('ROADSIDE_REQUEST_EXISTS', { existingId: liveRequest.id });
 }
 
-export async function requestHelp(
-  { db }: Context,
-  { userId, body, idempotencyKey, now }: RouteRequest<'POST /roadside-requests'>,
-) {
+export function requestHelp({ db }: Context, request: RouteRequest<'POST /roadside-requests'>) {
+  const { userId, body, idempotencyKey, now } = request;
   const { vehicleId, issue } = body;
   const location = readLocation(body);
-  const hasSameKey = idempotencyKey ? eq(requests.idempotencyKey, idempotencyKey) : sql`false`;
 
   return runTransaction(db, async (tx) => {
-    await lockOwnVehicle(tx, userId, vehicleId);
-    const replayedRequest = await findOwnRequest(tx, userId, hasSameKey);
-    if (replayedRequest) return replayedRequest;
-    await refuseSecondRequest(tx, vehicleId);
+    await lockCustomer(tx, userId);
+    const replayed = await findRequest(tx, matchIdempotencyKey(requests, request));
+    if (replayed) return replayed;
 
-    // The only conflict left is a concurrent use of the key for another vehicle.
-    const [created] = await tx
+    await lockOwnVehicle(tx, userId, vehicleId);
+    await refuseSecondRequest(tx, vehicleId);
+    const { id } = await tx
       .insert(requests)
       .values({ vehicleId, userId, idempotencyKey, issue, ...location, createdAt: now })
-      .onConflictDoNothing({ target: [requests.userId, requests.idempotencyKey] })
-      .returning({ id: requests.id });
-    return requireFound(
-      await findOwnRequest(tx, userId, created ? eq(requests.id, created.id) : hasSameKey),
-    );
+      .returning({ id: requests.id })
+      .then(getOnlyRow);
+    return requireFound(await findRequest(tx, eq(requests.id, id)));
   });
 }

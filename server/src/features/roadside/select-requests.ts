@@ -1,7 +1,7 @@
 import { LIVE_STATUSES } from '@vos/domain/roadside/requests';
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { buildJsonObject, selectOne } from '../../db/json';
+import { buildJsonObject, fetchJson, selectOne } from '../../db/json';
 import { vehicles } from '../vehicles/tables';
 import { roadsideRequests as requests } from './tables';
 
@@ -31,11 +31,10 @@ export const requestJson = buildJsonObject({
   closedAt: requests.closedAt,
 });
 
+const fromRequests = sql`FROM ${requests} JOIN ${vehicles} ON ${vehicles.id} = ${requests.vehicleId}`;
+
 export function buildOwnRequestClauses(userId: SQLWrapper, condition: SQL) {
-  return sql`
-    FROM ${requests}
-    JOIN ${vehicles} ON ${vehicles.id} = ${requests.vehicleId}
-    WHERE ${requests.userId} = ${userId} AND ${condition}`;
+  return sql`${fromRequests} WHERE ${requests.userId} = ${userId} AND ${condition}`;
 }
 
 export function selectRequest(userId: SQLWrapper) {
@@ -45,11 +44,6 @@ export function selectRequest(userId: SQLWrapper) {
   );
 }
 
-export async function findOwnRequest(db: Queryable, userId: string, condition: SQL) {
-  const [row] = await db
-    .select({ request: requestJson })
-    .from(requests)
-    .innerJoin(vehicles, eq(vehicles.id, requests.vehicleId))
-    .where(and(eq(requests.userId, userId), condition));
-  return row?.request;
+export function findRequest(db: Queryable, condition: SQL) {
+  return fetchJson(db, selectOne(requestJson, sql`${fromRequests} WHERE ${condition}`));
 }

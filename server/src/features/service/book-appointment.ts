@@ -4,6 +4,7 @@ import { getOdometerError } from '@vos/domain/vehicles/odometer';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { matchIdempotencyKey } from '../../db/idempotency';
 import { ApiError } from '../../http/api-error';
 import type { RouteRequest } from '../../http/router';
 import { vehicles } from '../vehicles/tables';
@@ -12,10 +13,10 @@ import { appointmentJson, findAppointment, isAppointmentLive } from './select-ap
 import { slotHasRoom } from './select-slots';
 import { appointments } from './tables';
 
-type BookingRequest = RouteRequest<'POST /appointments'>;
+type AppointmentRequest = RouteRequest<'POST /appointments'>;
 
-// The `take_seat` trigger takes the seat atomically. The EXISTS only spares a slot that is already
-// full the trigger's exception, after which the pool would discard the connection.
+// The `take_seat` trigger takes the seat atomically. The EXISTS is an optimization: it avoids the
+// trigger's exception for a full slot, after which the pool would discard the connection.
 function prepareInsert(db: Database) {
   const centreId = sql.placeholder('centreId');
   const slotStart = sql.placeholder('slotStart');
@@ -37,7 +38,7 @@ function prepareInsert(db: Database) {
 
 async function explainRefusal(
   db: Database,
-  { userId, body, now }: BookingRequest,
+  { userId, body, now }: AppointmentRequest,
 ): Promise<ApiError> {
   const [vehicle] = await db
     .select({ odometerKm: vehicles.odometerKm, appointmentId: appointments.id })
@@ -55,19 +56,11 @@ async function explainRefusal(
   return new ApiError('SLOT_UNAVAILABLE');
 }
 
-async function findReplay(db: Database, { userId, idempotencyKey }: BookingRequest) {
-  if (!idempotencyKey) return undefined;
-  return findAppointment(
-    db,
-    sql`${appointments.userId} = ${userId} AND ${appointments.idempotencyKey} = ${idempotencyKey}`,
-  );
-}
-
 /** A booking is one prepared statement. Only a replay or a refusal runs more. */
 export function prepareBookAppointment({ db }: Context) {
   const insertStatement = prepareInsert(db);
 
-  async function insertAppointment({ userId, body, idempotencyKey, now }: BookingRequest) {
+  async function insertAppointment({ userId, body, idempotencyKey, now }: AppointmentRequest) {
     if (!isInWindow(body.slotStart, getBookingWindow(now))) return undefined;
     const [row] = await insertStatement
       .execute({
@@ -81,8 +74,10 @@ export function prepareBookAppointment({ db }: Context) {
     return row?.appointment;
   }
 
-  return async function bookAppointment(request: BookingRequest): Promise<Appointment> {
-    const appointment = (await insertAppointment(request)) ?? (await findReplay(db, request));
+  return async function bookAppointment(request: AppointmentRequest): Promise<Appointment> {
+    const appointment =
+      (await insertAppointment(request)) ??
+      (await findAppointment(db, matchIdempotencyKey(appointments, request)));
     if (!appointment) throw await explainRefusal(db, request);
     return appointment;
   };

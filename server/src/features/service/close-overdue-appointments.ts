@@ -14,11 +14,9 @@ export async function closeOverdueAppointments({ db, clock }: Context): Promise<
   );
   const closedStatus = sql`CASE ${appointments.status} WHEN 'REQUESTED' THEN 'CANCELLED' ELSE 'NO_SHOW' END::appointment_status`;
 
+  const overdue = await db.select({ id: appointments.id }).from(appointments).where(isOverdue);
   // One row a statement, so that a backlog of any size stays within the statement timeout.
-  for (const { id } of await db
-    .select({ id: appointments.id })
-    .from(appointments)
-    .where(isOverdue)) {
+  for (const { id } of overdue) {
     await db
       .update(appointments)
       .set({ status: closedStatus })

@@ -81,7 +81,7 @@ export const serviceFeature: Feature = {
     service_slots: ['SELECT', 'INSERT (centre_id, start, capacity)', 'UPDATE (capacity)'],
     appointments: [
       'SELECT',
-      `INSERT (vehicle_id, odometer_km, ${APPOINTMENT_COLUMNS})`,
+      `INSERT (vehicle_id, odometer_km, notes, ${APPOINTMENT_COLUMNS})`,
       `UPDATE (${APPOINTMENT_COLUMNS})`,
     ],
   },

@@ -4,12 +4,13 @@ import { addDaysToDate, getStartOfIndiaDay } from '@vos/domain/values/india-time
 import { and, eq, gte, lt, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { runTransaction, type Queryable } from '../../db/database';
-import { lockKey } from '../../db/lock';
+import { matchIdempotencyKey } from '../../db/idempotency';
 import { getOnlyRow } from '../../db/rows';
-import { ApiError, requireFound } from '../../http/api-error';
+import { ApiError } from '../../http/api-error';
 import { consumeRateLimit } from '../../http/rate-limit';
 import type { RouteRequest } from '../../http/router';
-import { vehicles } from '../vehicles/tables';
+import { lockCustomer } from '../auth/lock-customer';
+import { lockOwnVehicle } from '../vehicles/lock-own-vehicle';
 import { slotHasRoom } from './select-slots';
 import { waitingListEntryFields } from './select-waiting-list-entry';
 import {
@@ -22,9 +23,10 @@ type JoinRequest = RouteRequest<'POST /waiting-list-entries'>;
 
 const MAX_ENTRIES_PER_DAY = 30;
 
-async function findExistingEntry(tx: Queryable, { userId, body, idempotencyKey }: JoinRequest) {
-  const isReplay = idempotencyKey ? eq(entries.idempotencyKey, idempotencyKey) : undefined;
+async function findExistingEntry(tx: Queryable, request: JoinRequest) {
+  const { userId, body } = request;
   const isDuplicate = and(
+    eq(entries.userId, userId),
     eq(entries.vehicleId, body.vehicleId),
     eq(entries.centreId, body.centreId),
     eq(entries.day, body.day),
@@ -33,21 +35,8 @@ async function findExistingEntry(tx: Queryable, { userId, body, idempotencyKey }
   const [entry] = await tx
     .select(waitingListEntryFields)
     .from(entries)
-    .where(and(eq(entries.userId, userId), or(isReplay, isDuplicate)));
+    .where(or(matchIdempotencyKey(entries, request), isDuplicate));
   return entry;
-}
-
-async function requireVehicleAndCentre(
-  tx: Queryable,
-  { userId, body }: JoinRequest,
-): Promise<void> {
-  const [vehicle] = await tx
-    .select({ id: vehicles.id })
-    .from(vehicles)
-    .innerJoin(centres, eq(centres.id, body.centreId))
-    .where(and(eq(vehicles.id, body.vehicleId), eq(vehicles.userId, userId)))
-    .for('share', { of: vehicles });
-  requireFound(vehicle);
 }
 
 // The locks make a concurrent cancellation wait, so that its trigger finds the new entry.
@@ -69,17 +58,18 @@ async function requireFullDay(tx: Queryable, { body }: JoinRequest): Promise<voi
 
 export function joinWaitingList({ db }: Context, request: JoinRequest) {
   const { userId, body, idempotencyKey, now } = request;
-  const key = `waiting-list:${userId}`;
+  const limit = { key: `waiting-list:${userId}`, maxCount: MAX_ENTRIES_PER_DAY, windowMs: DAY_MS };
 
   return runTransaction(db, async (tx) => {
-    await lockKey(tx, key);
+    await lockCustomer(tx, userId);
     const existingEntry = await findExistingEntry(tx, request);
     if (existingEntry) return existingEntry;
 
-    await requireVehicleAndCentre(tx, request);
+    await lockOwnVehicle(tx, userId, body.vehicleId);
+    if (!(await tx.$count(centres, eq(centres.id, body.centreId)))) throw new ApiError('NOT_FOUND');
     if (!listBookableDays(now).includes(body.day)) throw new ApiError('OUTSIDE_BOOKING_WINDOW');
     await requireFullDay(tx, request);
-    await consumeRateLimit(tx, { key, maxCount: MAX_ENTRIES_PER_DAY, windowMs: DAY_MS }, now);
+    await consumeRateLimit(tx, limit, now);
     return tx
       .insert(entries)
       .values({ ...body, userId, idempotencyKey })

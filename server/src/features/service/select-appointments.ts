@@ -2,7 +2,7 @@ import { LIVE_STATUSES } from '@vos/domain/service/appointment';
 import type { Appointment } from '@vos/domain/service/schemas';
 import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { buildJsonObject, selectOne, selectPage } from '../../db/json';
+import { buildJsonObject, fetchJson, selectOne, selectPage } from '../../db/json';
 import { vehicles } from '../vehicles/tables';
 import { selectCentre } from './select-centres';
 import { appointments } from './tables';
@@ -58,12 +58,6 @@ export function selectLiveAppointmentOfVehicle(userId: SQLWrapper) {
   );
 }
 
-export async function findAppointment(
-  db: Queryable,
-  condition: SQL,
-): Promise<Appointment | undefined> {
-  const { rows } = await db.execute<{ appointment: Appointment }>(
-    sql`SELECT ${appointmentJson} AS appointment FROM ${appointments} WHERE ${condition}`,
-  );
-  return rows[0]?.appointment;
+export function findAppointment(db: Queryable, condition: SQL): Promise<Appointment | null> {
+  return fetchJson(db, selectOne(appointmentJson, sql`FROM ${appointments} WHERE ${condition}`));
 }

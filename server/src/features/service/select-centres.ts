@@ -18,6 +18,10 @@ export function selectCentre(centreId: SQLWrapper) {
   return sql<ServiceCentre>`(SELECT ${centreJson} FROM ${centres} WHERE ${centres.id} = ${centreId})`;
 }
 
+export function selectCentreName(centreId: SQLWrapper) {
+  return sql<string>`(SELECT ${centres.name} FROM ${centres} WHERE ${centres.id} = ${centreId})`;
+}
+
 const lat = sql.placeholder('lat');
 const lng = sql.placeholder('lng');
 

@@ -1,13 +1,15 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { buildJsonObject, limitRows, selectMany, selectOne, selectPage } from '../../db/json';
+import { buildJsonObject, limitRows, selectMany, selectPage } from '../../db/json';
+import { selectFromOwnVehicle } from '../vehicles/select-vehicles';
 import { vehicles } from '../vehicles/tables';
-import { appointments, serviceCentres as centres } from './tables';
+import { selectCentreName } from './select-centres';
+import { appointments } from './tables';
 
 const RECENT_RECORD_COUNT = 3;
 
 const serviceRecordJson = buildJsonObject({
   id: appointments.id,
-  centreName: sql<string>`(SELECT ${centres.name} FROM ${centres} WHERE ${centres.id} = ${appointments.centreId})`,
+  centreName: selectCentreName(appointments.centreId),
   serviceType: appointments.serviceType,
   slotStart: appointments.slotStart,
   finalOdometerKm: sql<number>`${appointments.finalOdometerKm}`,
@@ -26,10 +28,5 @@ export const recentServiceHistory = selectMany(
 );
 
 export function selectServiceHistoryPage(userId: SQLWrapper) {
-  return selectOne(
-    selectPage(serviceRecordJson, historyClauses),
-    sql`
-      FROM ${vehicles}
-      WHERE ${vehicles.id} = ${sql.placeholder('id')} AND ${vehicles.userId} = ${userId}`,
-  );
+  return selectFromOwnVehicle(userId, selectPage(serviceRecordJson, historyClauses));
 }

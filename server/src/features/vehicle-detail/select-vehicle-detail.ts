@@ -3,12 +3,13 @@ import { buildJsonObject, selectOne } from '../../db/json';
 import { dealerJson } from '../catalogue/dealer-json';
 import { dealers } from '../catalogue/tables';
 import { selectVehicleServiceFields } from '../service/select-fields';
-import { vehicleFields } from '../vehicles/select-vehicles';
+import { selectFromOwnVehicle, vehicleFields } from '../vehicles/select-vehicles';
 import { vehicles } from '../vehicles/tables';
 import { selectVehicleWarrantyFields } from '../warranty/select-fields';
 
 export function selectVehicleDetail(userId: SQLWrapper) {
-  return selectOne(
+  return selectFromOwnVehicle(
+    userId,
     buildJsonObject({
       ...vehicleFields,
       dealer: selectOne(
@@ -18,8 +19,5 @@ export function selectVehicleDetail(userId: SQLWrapper) {
       ...selectVehicleServiceFields(userId),
       ...selectVehicleWarrantyFields(userId),
     }),
-    sql`
-      FROM ${vehicles}
-      WHERE ${vehicles.id} = ${sql.placeholder('id')} AND ${vehicles.userId} = ${userId}`,
   );
 }

@@ -1,5 +1,5 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
-import { buildJsonObject, selectPage } from '../../db/json';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { buildJsonObject, selectOne, selectPage } from '../../db/json';
 import { selectBodyStyle } from '../catalogue/select-body-style';
 import { vehicles } from './tables';
 
@@ -24,4 +24,12 @@ export function buildOwnVehicleClauses(userId: SQLWrapper) {
 
 export function selectVehiclePage(userId: SQLWrapper) {
   return selectPage(buildJsonObject(vehicleFields), buildOwnVehicleClauses(userId));
+}
+
+/** Selects `value` from the vehicle that the route's `id` names, or null unless `userId` owns it. */
+export function selectFromOwnVehicle<Value>(userId: SQLWrapper, value: SQL<Value>) {
+  return selectOne(
+    value,
+    sql`FROM ${vehicles} WHERE ${vehicles.id} = ${sql.placeholder('id')} AND ${vehicles.userId} = ${userId}`,
+  );
 }

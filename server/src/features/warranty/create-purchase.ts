@@ -4,41 +4,30 @@ import { getEarliestCheckTime } from '@vos/domain/warranty/settlement';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { runTransaction, type Queryable } from '../../db/database';
+import { matchIdempotencyKey } from '../../db/idempotency';
 import { getOnlyRow } from '../../db/rows';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { RouteRequest } from '../../http/router';
-import { users } from '../auth/tables';
-import { vehicles } from '../vehicles/tables';
+import { lockCustomer } from '../auth/lock-customer';
+import { lockOwnVehicle } from '../vehicles/lock-own-vehicle';
 import { listLivePurchases } from './list-live-purchases';
 import { warrantyPlans as plans, warrantyPurchases as purchases } from './tables';
 
 type PurchaseRequest = RouteRequest<'POST /warranty-purchases'>;
 
-async function findReplayedPurchase(tx: Queryable, { userId, idempotencyKey }: PurchaseRequest) {
-  if (!idempotencyKey) return undefined;
-  const [purchase] = await tx
+async function getPlan(tx: Queryable, model: string, planId: string) {
+  const [plan] = await tx
     .select()
-    .from(purchases)
-    .where(and(eq(purchases.userId, userId), eq(purchases.idempotencyKey, idempotencyKey)));
-  return purchase;
-}
-
-async function lockVehicleWithPlan(tx: Queryable, { userId, body }: PurchaseRequest) {
-  const [row] = await tx
-    .select({ vehicle: vehicles, plan: plans })
-    .from(vehicles)
-    .innerJoin(plans, eq(plans.model, vehicles.model))
-    .where(
-      and(eq(vehicles.id, body.vehicleId), eq(vehicles.userId, userId), eq(plans.id, body.planId)),
-    )
-    .for('no key update', { of: vehicles });
-  return requireFound(row);
+    .from(plans)
+    .where(and(eq(plans.id, planId), eq(plans.model, model)));
+  return requireFound(plan);
 }
 
 async function insertPurchase(tx: Queryable, request: PurchaseRequest) {
-  const { userId, idempotencyKey, now } = request;
-  const { odometerKm, price } = request.body;
-  const { vehicle, plan } = await lockVehicleWithPlan(tx, request);
+  const { userId, body, idempotencyKey, now } = request;
+  const vehicle = await lockOwnVehicle(tx, userId, body.vehicleId);
+  const plan = await getPlan(tx, vehicle.model, body.planId);
+  const { odometerKm = vehicle.odometerKm, price = plan.price } = body;
   const warrantyPurchases = await listLivePurchases(tx, vehicle.id);
 
   const pending = warrantyPurchases.find(({ status }) => status === 'PENDING');
@@ -76,12 +65,11 @@ export async function createPurchase({ db, paymentGateway }: Context, request: P
   if (!paymentGateway) throw new ApiError('PAYMENTS_UNAVAILABLE');
 
   return runTransaction(db, async (tx) => {
-    // Orders this request against its own replays and against deletion of the account.
-    await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, request.userId))
-      .for('no key update');
-    return (await findReplayedPurchase(tx, request)) ?? insertPurchase(tx, request);
+    await lockCustomer(tx, request.userId);
+    const [replayed] = await tx
+      .select()
+      .from(purchases)
+      .where(matchIdempotencyKey(purchases, request));
+    return replayed ?? insertPurchase(tx, request);
   });
 }

@@ -1,5 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { buildJsonObject, selectMany, selectOne } from '../../db/json';
+import { buildJsonObject, selectMany } from '../../db/json';
+import { selectFromOwnVehicle } from '../vehicles/select-vehicles';
 import { vehicles } from '../vehicles/tables';
 import { buildPurchaseJson, isPurchaseVisibleTo } from './select-purchase';
 import { warrantyPlans as plans, warrantyPurchases as purchases } from './tables';
@@ -14,7 +15,7 @@ const planJson = buildJsonObject({
   maxOdometerKm: plans.maxOdometerKm,
 });
 
-/** Needs `vehicles` in scope. */
+/** Needs `vehicles` in the enclosing query. */
 export function selectVehicleWarrantyFields(userId: SQLWrapper) {
   return {
     standardWarrantyYears: vehicles.standardWarrantyYears,
@@ -39,14 +40,12 @@ export function selectVehicleWarrantyFields(userId: SQLWrapper) {
 }
 
 export function selectEligibilityFacts(userId: SQLWrapper) {
-  return selectOne(
+  return selectFromOwnVehicle(
+    userId,
     buildJsonObject({
       deliveredOn: vehicles.deliveredOn,
       odometerKm: vehicles.odometerKm,
       ...selectVehicleWarrantyFields(userId),
     }),
-    sql`
-      FROM ${vehicles}
-      WHERE ${vehicles.id} = ${sql.placeholder('id')} AND ${vehicles.userId} = ${userId}`,
   );
 }

@@ -1,5 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { buildJsonObject, selectOne } from '../../db/json';
+import type { Queryable } from '../../db/database';
+import { buildJsonObject, fetchJson, selectOne } from '../../db/json';
+import { requireFound } from '../../http/api-error';
 import { vehicles } from '../vehicles/tables';
 import { warrantyPurchases as purchases } from './tables';
 
@@ -31,12 +33,19 @@ export function buildPurchaseJson(userId: SQLWrapper | string) {
   });
 }
 
-export function selectPurchase(userId: SQLWrapper) {
+export function selectPurchase(
+  userId: SQLWrapper | string,
+  id: SQLWrapper | string = sql.placeholder('id'),
+) {
   return selectOne(
     buildPurchaseJson(userId),
     sql`
       FROM ${purchases}
       JOIN ${vehicles} ON ${vehicles.id} = ${purchases.vehicleId}
-      WHERE ${purchases.id} = ${sql.placeholder('id')} AND ${isPurchaseVisibleTo(userId)}`,
+      WHERE ${purchases.id} = ${id} AND ${isPurchaseVisibleTo(userId)}`,
   );
+}
+
+export async function getPurchase(db: Queryable, userId: string, id: string) {
+  return requireFound(await fetchJson(db, selectPurchase(userId, id)));
 }
