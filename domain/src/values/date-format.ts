@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
-import { getStartOfIndiaDay, toIndiaTime, type Instant, type IsoDate } from './india-time';
+import { parseISO } from 'date-fns/parseISO';
+import { MINUTE_MS } from './duration';
+import { getStartOfIndiaDay, toIndiaDate, type Instant, type IsoDate } from './india-time';
 import type { Language } from './language';
 
 const LOCALES = { en: enIN, hi };
@@ -13,13 +15,6 @@ const DATE_PATTERNS = {
   dayOfMonth: { en: 'd', hi: 'd' },
   month: { en: 'MMM', hi: 'MMMM' },
   monthYear: { en: 'MMMM yyyy', hi: 'MMMM yyyy' },
-};
-
-const INSTANT_PATTERNS = {
-  ...DATE_PATTERNS,
-  time: { en: 'h:mm aaa', hi: 'B h:mm' },
-  dateTime: { en: 'd MMM yyyy, h:mm aaa', hi: 'd MMMM yyyy, B h:mm' },
-  weekdayDateTime: { en: 'EEE, d MMM, h:mm aaa', hi: 'EEEE, d MMMM, B h:mm' },
 };
 
 // By starting hour. date-fns's own `B` token calls 11 pm evening, which Hindi speakers do not.
@@ -35,22 +30,33 @@ function getHindiDayPeriod(hour: number): string {
 }
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
-export type InstantStyle = keyof typeof INSTANT_PATTERNS;
+export type InstantStyle = DateStyle | 'time' | 'dateTime' | 'weekdayDateTime';
 
-/** Formats `instant` in Asia/Kolkata, whatever the time zone of the device. */
+function formatTime(minuteOfDay: number, language: Language): string {
+  const hour = Math.floor(minuteOfDay / 60);
+  const digits = `${hour % 12 || 12}:${String(minuteOfDay % 60).padStart(2, '0')}`;
+  if (language === 'hi') return `${getHindiDayPeriod(hour)} ${digits}`;
+  return `${digits} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+export function formatDate(date: IsoDate, language: Language, style: DateStyle = 'date'): string {
+  return format(parseISO(date), DATE_PATTERNS[style][language], { locale: LOCALES[language] });
+}
+
+/**
+ * Formats `instant` in Asia/Kolkata, whatever the time zone of the device. It avoids `TZDate`, which
+ * constructs an `Intl.DateTimeFormat` on every use where the engine rejects an offset as a zone.
+ */
 export function formatInstant(
   instant: Instant,
   language: Language,
   style: InstantStyle = 'dateTime',
 ): string {
-  const time = toIndiaTime(instant);
-  const pattern = INSTANT_PATTERNS[style][language].replace(
-    'B',
-    getHindiDayPeriod(time.getHours()),
-  );
-  return format(time, pattern, { locale: LOCALES[language] });
-}
-
-export function formatDate(date: IsoDate, language: Language, style: DateStyle = 'date'): string {
-  return formatInstant(getStartOfIndiaDay(date), language, style);
+  const date = toIndiaDate(instant);
+  const elapsedMs = new Date(instant).getTime() - getStartOfIndiaDay(date).getTime();
+  const time = formatTime(Math.floor(elapsedMs / MINUTE_MS), language);
+  if (style === 'time') return time;
+  if (style === 'dateTime') return `${formatDate(date, language)}, ${time}`;
+  if (style === 'weekdayDateTime') return `${formatDate(date, language, 'weekdayDate')}, ${time}`;
+  return formatDate(date, language, style);
 }
