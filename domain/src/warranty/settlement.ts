@@ -58,7 +58,7 @@ function findRefundReason(facts: SettlementFacts, payment: Payment): RefundReaso
   if (payment.isRefunded) return 'REVERSED';
   if (payment.amount !== purchase.price || payment.currency !== CURRENCY) return 'WRONG_AMOUNT';
   if (overlappingStatuses.includes('ACTIVE')) return 'ALREADY_COVERED';
-  // The buyer gave up the vehicle believing that nothing had been paid.
+  // Activation would charge a buyer who was told that the payment failed for another owner's cover.
   if (purchase.status === 'FAILED' && !isBuyerOwner) return 'OWNER_CHANGED';
   return undefined;
 }

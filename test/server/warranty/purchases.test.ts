@@ -72,6 +72,14 @@ test("the declared odometer is kept on the purchase and leaves the vehicle's unc
   });
 });
 
+test("an order without a reading or a price takes the vehicle's and the plan's", async () => {
+  const { customer, vehicle, plan } = await createBuyer(backend);
+
+  const purchase = await createPurchase(customer, { vehicleId: vehicle.id, planId: plan.id });
+
+  expect(purchase).toMatchObject({ odometerKm: 12_000, price: PLAN_PRICE });
+});
+
 test('a purchase keeps its terms when the plan changes', async () => {
   const { customer, plan, order } = await createBuyer(backend);
   const purchase = await createPurchase(customer, order);

@@ -1,20 +1,17 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { queueJob } from '../../jobs/queue-job';
-import { users } from '../auth/tables';
 import { isBookingFinal } from '../bookings/select-bookings';
 import { bookings } from '../bookings/tables';
 import { documentRequirements } from './tables';
 
 /**
  * Returns the documents that `userId` uploaded to MISSING; only a closed booking keeps its approvals.
- * Call it in the transaction that then deletes the user. A job deletes the images after the commit.
+ * `tx` must hold the customer's lock. A job deletes the images after the commit.
  */
 export async function eraseCustomerDocuments(tx: Queryable, userId: string): Promise<void> {
   const { status, bookingId, uploadedBy } = documentRequirements;
 
-  // Waits for an upload that is being committed, and blocks later ones.
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
   await tx
     .update(documentRequirements)
     .set({

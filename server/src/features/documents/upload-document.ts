@@ -8,7 +8,7 @@ import { getOnlyRow } from '../../db/rows';
 import { ApiError, requireFound } from '../../http/api-error';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { RouteRequest } from '../../http/router';
-import { users } from '../auth/tables';
+import { lockCustomer } from '../auth/lock-customer';
 import { bookings } from '../bookings/tables';
 import {
   deleteStoredFiles,
@@ -65,8 +65,7 @@ function commitUpload({ db, settings }: Context, request: UploadRequest, tempora
   const { userId, params, idempotencyKey, now } = request;
 
   return runTransaction(db, async (tx) => {
-    // Linking and account deletion lock the customer first too, which rules out a deadlock.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
+    await lockCustomer(tx, userId);
     const { document: previous, isReplay } = await checkUpload(tx, request);
     await refundRateLimit(tx, getFailureLimit(userId));
     if (isReplay) return { previous, current: previous };

@@ -5,7 +5,7 @@ import { requireFound } from '../../http/api-error';
 import { vehicles } from '../vehicles/tables';
 import { warrantyPurchases as purchases } from './tables';
 
-/** Cover follows the vehicle; any other purchase stays with its buyer. Needs `vehicles` in scope. */
+/** Cover follows the vehicle; any other purchase stays with its buyer. Needs `vehicles` joined. */
 export function isPurchaseVisibleTo(userId: SQLWrapper | string): SQL {
   return sql`${userId} = CASE ${purchases.status} WHEN 'ACTIVE' THEN ${vehicles.userId} ELSE ${purchases.userId} END`;
 }

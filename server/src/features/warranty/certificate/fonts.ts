@@ -1,4 +1,5 @@
 import type { Font, FontCollection } from 'fontkit';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 const FONT_WEIGHTS = { regular: '400Regular', bold: '600SemiBold' };
@@ -13,11 +14,11 @@ const LATIN_BEFORE_DEVANAGARI = /(\p{Script=Latin}[\p{P}\d]*)(?=\p{Script=Devana
 const fontsByWeight = new Map<string, Font | FontCollection>();
 
 export async function registerFonts(document: PDFKit.PDFDocument): Promise<void> {
-  const { openSync } = await import('fontkit');
+  const { create: parseFont } = await import('fontkit');
   for (const [name, weight] of Object.entries(FONT_WEIGHTS)) {
     const file = `@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`;
-    const font =
-      fontsByWeight.get(weight) ?? openSync(createRequire(import.meta.url).resolve(file));
+    const path = createRequire(import.meta.url).resolve(file);
+    const font = fontsByWeight.get(weight) ?? parseFont(await readFile(path));
     fontsByWeight.set(weight, font);
     // pdfkit accepts a parsed font, which its type declarations omit.
     document.registerFont(name, font as unknown as Buffer);
