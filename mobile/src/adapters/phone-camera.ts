@@ -36,6 +36,12 @@ async function readCaptureResult(picking: Promise<ImagePickerResult>): Promise<C
   return photo ? { status: 'captured', photo } : { status: 'cancelled' };
 }
 
+/** Before Android 10, the camera also asks for the storage permission, and rejects without it. */
+function handleCameraError(error: Error & { code?: string }): CaptureResult {
+  if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
+  throw error;
+}
+
 export const phoneCamera: Camera = {
   async capturePhoto(source) {
     // The system's photo picker needs no permission.
@@ -43,7 +49,8 @@ export const phoneCamera: Camera = {
 
     if (!(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const cameraType = source === 'frontCamera' ? CameraType.front : CameraType.back;
-    return readCaptureResult(launchCameraAsync({ ...PICKER_OPTIONS, cameraType }));
+    const picking = launchCameraAsync({ ...PICKER_OPTIONS, cameraType });
+    return readCaptureResult(picking).catch(handleCameraError);
   },
 
   async takePendingPhoto() {

@@ -65,3 +65,10 @@ test("a photo is withheld during the picker's closing animation only on iOS", as
 
   expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });
+
+test('a storage permission refused before Android 10 is reported as denied', async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  expect(await phoneCamera.capturePhoto('backCamera')).toEqual({ status: 'denied' });
+});
