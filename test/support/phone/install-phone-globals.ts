@@ -15,7 +15,7 @@ const NETWORK_GLOBALS = ['fetch', 'Request', 'URL', 'WebSocket', 'XMLHttpRequest
 /** Replaces Node's web APIs with a phone's, in the order in which a phone installs them. */
 export function installPhoneGlobals() {
   for (const [owner, names] of BUILT_INS_MISSING_FROM_HERMES)
-    for (const name of names) delete owner[name];
+    for (const name of names) Reflect.deleteProperty(owner, name);
 
   jest.requireActual('react-native/Libraries/Core/setUpXHR');
   // jest-expo has run this module once already, over Node's globals.
