@@ -38,9 +38,9 @@ CREATE DOMAIN phone_number AS text
   CONSTRAINT "a phone number is digits with an optional leading +"
   CHECK (VALUE ~ '^\+?[0-9]{8,15}$');
 
+-- Not only 17 characters: the chassis number of an older vehicle can be shorter or longer.
 CREATE DOMAIN vin AS text
-  CONSTRAINT "a VIN is 17 capital letters and digits, without I, O or Q"
-  CHECK (VALUE ~ '^[A-HJ-NPR-Z0-9]{17}$');
+  CONSTRAINT "a VIN is up to 25 capital letters and digits" CHECK (VALUE ~ '^[A-Z0-9]{1,25}$');
 
 CREATE DOMAIN latitude AS double precision
   CONSTRAINT "a latitude is between -90 and 90" CHECK (VALUE BETWEEN -90 AND 90);

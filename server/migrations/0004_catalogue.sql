@@ -14,7 +14,7 @@ CREATE TABLE models (
 
 CREATE TABLE dealers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  code varchar(32) NOT NULL UNIQUE,
+  code varchar(32) NOT NULL UNIQUE DEFAULT replace(gen_random_uuid()::text, '-', ''),
   name varchar(100) NOT NULL,
   city varchar(100) NOT NULL,
   phone phone_number NOT NULL,

@@ -10,6 +10,9 @@ CREATE TABLE vehicles (
   dealer_id uuid REFERENCES dealers,
   delivered_on calendar_date NOT NULL,
   odometer_km odometer_reading NOT NULL DEFAULT 0,
+  odometer_read_on date NOT NULL DEFAULT to_india_date(now()),
+  last_service_on date NOT NULL DEFAULT to_india_date(now()),
+  last_service_km integer NOT NULL DEFAULT 0,
   standard_warranty_years integer NOT NULL,
   standard_warranty_km odometer_reading NOT NULL
 );
@@ -34,6 +37,27 @@ END $$;
 
 CREATE TRIGGER copy_standard_warranty BEFORE INSERT ON vehicles
 FOR EACH ROW EXECUTE FUNCTION copy_standard_warranty();
+
+CREATE FUNCTION record_odometer_date() RETURNS trigger
+LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+BEGIN
+  NEW.odometer_read_on := to_india_date(now());
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER record_odometer_date BEFORE UPDATE OF odometer_km ON vehicles
+FOR EACH ROW WHEN (NEW.odometer_km <> OLD.odometer_km) EXECUTE FUNCTION record_odometer_date();
+
+-- A row that is inserted already linked is registered to its customer's phone by default.
+CREATE FUNCTION copy_customer_phone() RETURNS trigger
+LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+BEGIN
+  NEW.registered_phone := (SELECT phone FROM users WHERE id = NEW.user_id);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER copy_customer_phone BEFORE INSERT ON vehicles
+FOR EACH ROW WHEN (NEW.registered_phone IS NULL) EXECUTE FUNCTION copy_customer_phone();
 
 -- A new registered phone unlinks the row, unless it is the linked customer's own new number.
 CREATE FUNCTION unlink_previous_customer() RETURNS trigger

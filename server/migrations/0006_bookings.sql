@@ -39,6 +39,9 @@ CREATE TABLE delivery_updates (
 );
 CREATE INDEX ON delivery_updates (booking_id, at DESC);
 
+CREATE TRIGGER copy_customer_phone BEFORE INSERT ON bookings
+FOR EACH ROW WHEN (NEW.registered_phone IS NULL) EXECUTE FUNCTION copy_customer_phone();
+
 -- Adds the transaction's time, in UTC whatever the writer's time zone.
 CREATE FUNCTION build_history_entry(fields jsonb) RETURNS jsonb
 LANGUAGE sql STABLE

@@ -48,6 +48,11 @@ FOR EACH STATEMENT EXECUTE FUNCTION create_document_requirements();
 CREATE FUNCTION check_document_review() RETURNS trigger
 LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
 BEGIN
+  -- After a single upload, the reviewer can have seen no other version.
+  IF OLD.version = 1 THEN
+    NEW.reviewed_version := coalesce(NEW.reviewed_version, 1);
+  END IF;
+
   IF (SELECT stage FROM bookings WHERE id = OLD.booking_id) = 'CANCELLED' THEN
     PERFORM refuse_write('The booking is CANCELLED, so its documents are read-only');
   ELSIF OLD.file_key IS NULL THEN

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withClient } from './db/database';
+import { runWithClient } from './db/database';
 import { countPendingMigrations } from './db/migrate';
 import { ConfigurationError, type Settings } from './settings';
 
 type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATABASE_DIRECT_URL'>;
 
-/** Runs `action`, and reports its failure as a fault in the setting `settingName`. */
+/** Runs `action`, and reports its failure as an error in the setting `settingName`. */
 export async function attributeToSetting<Result>(
   settingName: string,
   action: () => Promise<Result>,
@@ -26,13 +26,13 @@ export async function checkDatabaseConnections(settings: DatabaseSettings): Prom
     const url = settings[settingName];
     if (!url) continue;
     await attributeToSetting(settingName, () =>
-      withClient(url, (client) => client.query('SELECT 1')),
+      runWithClient(url, (client) => client.query('SELECT 1')),
     );
   }
 }
 
 export async function checkMigrations(databaseUrl: string): Promise<void> {
-  const pendingCount = await withClient(databaseUrl, countPendingMigrations);
+  const pendingCount = await runWithClient(databaseUrl, countPendingMigrations);
   if (pendingCount > 0) {
     throw new ConfigurationError(
       `The database at DATABASE_URL has pending migrations (${pendingCount}): run \`npm run operator -- migrate\``,

@@ -22,7 +22,7 @@ async function readDatabaseUrl(): Promise<string> {
   return getDirectDatabaseUrl(settings);
 }
 
-async function withMigratedDatabase(work: (db: Database) => Promise<void>): Promise<void> {
+async function runWithMigratedDatabase(work: (db: Database) => Promise<void>): Promise<void> {
   const databaseUrl = await readDatabaseUrl();
   await checkMigrations(databaseUrl);
   const pool = createPool(databaseUrl, { max: 1 });
@@ -54,7 +54,7 @@ program
   .description("replace a role's table privileges with those of the staff data contract")
   .argument('<role>', 'the existing PostgreSQL role of the staff console')
   .action(async (roleName: string) => {
-    await withMigratedDatabase((db) => grantStaffRole(db, roleName, staffGrants));
+    await runWithMigratedDatabase((db) => grantStaffRole(db, roleName, staffGrants));
     console.log(`Role ${roleName} now has the privileges of the staff data contract`);
   });
 
@@ -71,7 +71,7 @@ program
   .option('--dry-run', 'report the result without saving it', false)
   .addHelpText('after', `\nColumns, with optional ones in brackets:\n${columnHelp.join('\n')}`)
   .action((kindName: ImportKindName, path: string, { dryRun }: { dryRun: boolean }) =>
-    withMigratedDatabase(async (db) => {
+    runWithMigratedDatabase(async (db) => {
       const { addedCount, updatedCount, unchangedCount } = await runImport(db.$client, {
         kind: IMPORT_KINDS[kindName],
         path,
@@ -89,7 +89,7 @@ program
   .option('--days <count>', 'how many days to cover', parsePositiveInteger, 7)
   .option('--limit <count>', 'the most reports to print', parsePositiveInteger, 100)
   .action(({ days, limit }: { days: number; limit: number }) =>
-    withMigratedDatabase(async (db) => {
+    runWithMigratedDatabase(async (db) => {
       const since = new Date(Date.now() - days * DAY_MS);
       for (const report of await listCrashReports(db, { since, limit }))
         console.log(JSON.stringify(report));

@@ -7,6 +7,8 @@ export interface Feature {
   registerRoutes?(router: Router, context: Context): void;
   /** Job handlers by task name. A handler that throws is retried with exponential backoff. */
   createTasks?(context: Context): TaskList;
+  /** Each group of task names gets its own workers, so it neither delays nor waits for other jobs. */
+  dedicatedTaskGroups?: string[][];
   /** Cron patterns are in UTC. Each occurrence runs once, however many servers there are. */
   schedules?: CronItem[];
   staffGrants?: StaffGrants;

@@ -4,7 +4,6 @@ import type { Context } from './context';
 import { createDatabase, createRequestPool } from './db/database';
 import { features } from './features';
 import { createAuthenticator } from './features/auth/create-authenticator';
-import { PUSH_TASK_GROUPS } from './features/push/feature';
 import { buildApp } from './http/build-app';
 import { closeApp } from './http/close-app';
 import { createRouter } from './http/create-router';
@@ -62,7 +61,7 @@ export async function startServer(settings: Settings, services: Services): Promi
   );
   const directDatabaseUrl = getDirectDatabaseUrl(settings);
   const stopChangeListener = await startChangeListener(directDatabaseUrl, sockets, logger);
-  const stopJobRunner = await startJobRunner(context, features, PUSH_TASK_GROUPS);
+  const stopJobRunner = await startJobRunner(context, features);
 
   return {
     url,

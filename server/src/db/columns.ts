@@ -1,7 +1,5 @@
 import { bigint, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-// Column builders are nouns, as Drizzle's own are.
-
-export const idColumn = () => uuid().primaryKey().defaultRandom();
-export const instantColumn = () => timestamp({ withTimezone: true });
-export const paiseColumn = () => bigint({ mode: 'number' });
+export const createIdColumn = () => uuid().primaryKey().defaultRandom();
+export const createInstantColumn = () => timestamp({ withTimezone: true });
+export const createPaiseColumn = () => bigint({ mode: 'number' });

@@ -48,7 +48,7 @@ export function createRequestPool(settings: Settings): pg.Pool {
 }
 
 /** Runs `work` on a connection of its own. Closing it rolls back an uncommitted transaction. */
-export async function withClient<Result>(
+export async function runWithClient<Result>(
   databaseUrl: string,
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {

@@ -17,6 +17,11 @@ export function getViolatedConstraint(error: unknown): string | undefined {
   return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
 }
 
+export function isLockTimeout(error: unknown): boolean {
+  const cause = unwrapError(error);
+  return cause instanceof pg.DatabaseError && cause.code === '55P03';
+}
+
 export function isDatabaseUnavailable(error: unknown): boolean {
   const cause = unwrapError(error);
   if (cause instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(cause.code ?? '');

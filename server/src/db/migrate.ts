@@ -4,7 +4,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
 import type pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import { createPool, withClient } from './database';
+import { createPool, runWithClient } from './database';
 
 const MIGRATION_CONFIG = { migrationsFolder: MIGRATIONS_DIRECTORY };
 const MIGRATION_TABLE = 'drizzle.__drizzle_migrations';
@@ -35,7 +35,7 @@ export async function countPendingMigrations(client: pg.ClientBase): Promise<num
 
 /** Applies pending migrations and returns their count. Concurrent calls wait on an advisory lock. */
 export function migrateDatabase(databaseUrl: string): Promise<number> {
-  return withClient(databaseUrl, async (client) => {
+  return runWithClient(databaseUrl, async (client) => {
     await client.query('SET statement_timeout = 0');
     await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
     const pendingCount = await countPendingMigrations(client);

@@ -1,8 +1,8 @@
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instantColumn } from './columns';
+import { createInstantColumn } from './columns';
 
 export const rateLimitCounters = pgTable('rate_limit_counters', {
   key: text().primaryKey(),
   hitCount: integer().notNull(),
-  resetsAt: instantColumn().notNull(),
+  resetsAt: createInstantColumn().notNull(),
 });

@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { ApiError } from './api-error';
 import { registerHealthRoutes } from './health-routes';
+import { registerJsonParser } from './json-parser';
 import { registerLoadShedding } from './load-shedding';
 import { registerOpenApi } from './openapi';
 import { sendProblem } from './send-problem';
@@ -36,6 +37,7 @@ export async function buildApp({ logger, clock, db, settings }: Context): Promis
     frameworkErrors: sendProblem,
   });
 
+  registerJsonParser(app);
   app.setValidatorCompiler(createValidatorCompiler());
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) =>

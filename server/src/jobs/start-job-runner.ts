@@ -53,16 +53,10 @@ async function startWorkerPool({ logger }: Context, pgPool: pg.Pool, options: Ru
   };
 }
 
-/**
- * Runs the features' jobs and schedules, and returns a function that stops after the running jobs.
- * Each of `dedicatedTaskGroups` gets its own workers, so it neither delays nor waits for other jobs.
- */
-export async function startJobRunner(
-  context: Context,
-  features: Feature[],
-  dedicatedTaskGroups: string[][],
-) {
+/** Runs the features' jobs and schedules, and returns a function that stops after the running jobs. */
+export async function startJobRunner(context: Context, features: Feature[]) {
   const tasks = features.flatMap((feature) => Object.entries(feature.createTasks?.(context) ?? {}));
+  const dedicatedTaskGroups = features.flatMap((feature) => feature.dedicatedTaskGroups ?? []);
   const dedicatedNames = dedicatedTaskGroups.flat();
   const workerPools: RunnerOptions[] = [
     {

@@ -30,13 +30,23 @@ test('a review of a replaced version is refused', async () => {
   );
 });
 
-test('a review that names no version is refused', async () => {
-  const review = backend.staff.query(
-    `UPDATE document_requirements SET status = 'APPROVED' WHERE booking_id = $1 AND type = 'PAN'`,
-    [booking.id],
-  );
+describe('a review that names no version', () => {
+  const approveWithoutVersion = () =>
+    backend.staff.query(
+      `UPDATE document_requirements SET status = 'APPROVED' WHERE booking_id = $1 AND type = 'PAN' RETURNING reviewed_version`,
+      [booking.id],
+    );
 
-  await expect(review).rejects.toThrow('A review sets reviewed_version');
+  test('applies to the only upload', async () => {
+    expect((await approveWithoutVersion()).rows).toEqual([{ reviewed_version: 1 }]);
+  });
+
+  test('is refused after a second upload', async () => {
+    await rejectDocument(backend, booking);
+    await uploadDocument(customer, booking);
+
+    await expect(approveWithoutVersion()).rejects.toThrow('A review sets reviewed_version');
+  });
 });
 
 test.each([

@@ -48,6 +48,18 @@ test('malformed JSON gets 400', async () => {
   ).toBe(400);
 });
 
+test.each([
+  ['DELETE', '/auth/session', 204],
+  ['POST', '/bookings/link', 400],
+  ['PATCH', '/me', 400],
+])('%s %s with an empty JSON body gets %i', async (method, path, expectedStatus) => {
+  const { status } = await customer.sendRequest(method, path, undefined, {
+    'content-type': 'application/json',
+  });
+
+  expect(status).toBe(expectedStatus);
+});
+
 test('a JSON body over 64 KB gets 413', async () => {
   expect((await customer.patch('/me', { name: 'a'.repeat(65_536) })).status).toBe(413);
 });

@@ -2,13 +2,17 @@ import { formatPaise } from '@vos/domain/values/money';
 import { cleanCell, parseCell } from '@vos/server/commands/import/cell';
 import { dateCell } from '@vos/server/commands/import/date-cell';
 import { hoursCell } from '@vos/server/commands/import/hours-cell';
-import { kilometresCell, latitudeCell, rupeesCell } from '@vos/server/commands/import/number-cells';
 import {
-  enumCell,
+  createKilometresCell,
+  latitudeCell,
+  rupeesCell,
+} from '@vos/server/commands/import/number-cells';
+import {
+  createEnumCell,
   mobileCell,
   phoneCell,
-  referenceCell,
-  textCell,
+  createReferenceCell,
+  createTextCell,
   vinCell,
 } from '@vos/server/commands/import/text-cells';
 import { format } from 'date-fns';
@@ -17,14 +21,14 @@ import fc from 'fast-check';
 const CELL_TYPES = {
   date: dateCell,
   hours: hoursCell,
-  km: kilometresCell(),
+  km: createKilometresCell(),
   latitude: latitudeCell,
   mobile: mobileCell,
   phone: phoneCell,
-  reference: referenceCell(20),
+  reference: createReferenceCell(20),
   rupees: rupeesCell,
-  stage: enumCell('booking_stage', ['IN_TRANSIT']),
-  text: textCell(20),
+  stage: createEnumCell('booking_stage', ['IN_TRANSIT']),
+  text: createTextCell(20),
   vin: vinCell,
 };
 

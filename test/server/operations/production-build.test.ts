@@ -1,4 +1,4 @@
-import { withClient } from '@vos/server/db/database';
+import { runWithClient } from '@vos/server/db/database';
 import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
@@ -22,7 +22,7 @@ let server;
 
 async function createEmptyDatabase() {
   const name = `vehicle_owner_test_${randomBytes(6).toString('hex')}`;
-  await withClient(getSiblingDatabaseUrl('postgres'), (client) =>
+  await runWithClient(getSiblingDatabaseUrl('postgres'), (client) =>
     client.query(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`),
   );
   databaseUrls.push(getSiblingDatabaseUrl(name));
@@ -46,7 +46,7 @@ function runNode(args, overrides) {
 }
 
 const runOperator = (args, overrides) => runNode(['server/dist/cli.js', ...args], overrides);
-const runQuery = (query) => withClient(settings.DATABASE_URL, (client) => client.query(query));
+const runQuery = (query) => runWithClient(settings.DATABASE_URL, (client) => client.query(query));
 
 async function startBuiltServer() {
   const child = spawn(process.execPath, ['server/dist/main.js'], { env: buildEnvironment() });

@@ -11,6 +11,7 @@ import {
 import { signInCustomer } from '../../support/customers';
 import { waitForJobs } from '../../support/jobs';
 import { openLiveSocket } from '../../support/live-socket';
+import { waitForBlockedQuery } from '../../support/lock-table';
 import { setUpBackend } from '../../support/set-up-backend';
 import { waitUntil } from '../../support/wait-until';
 
@@ -122,14 +123,22 @@ test('deletion sees a roadside request that commits while it runs', async () => 
     [history.vehicle.id, customer.id],
   );
   const deletion = customer.delete('/me');
-  await waitUntil(async () => {
-    const { rowCount } = await backend.admin.query(
-      `SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))`,
-      [client.processID],
-    );
-    return rowCount;
-  });
+  await waitForBlockedQuery(backend);
   await client.query('COMMIT');
   client.release();
   expect((await deletion).body.code).toBe('DELETION_BLOCKED_BY_ROADSIDE');
+});
+
+test('deletion does not deadlock with a staff write that notifies the customer', async () => {
+  const client = await backend.staff.connect();
+  await client.query('BEGIN');
+  await client.query('SELECT FROM bookings WHERE id = $1 FOR NO KEY UPDATE', [history.booking.id]);
+  const deletion = customer.delete('/me');
+  await waitForBlockedQuery(backend);
+
+  await client.query(`UPDATE bookings SET stage = 'ALLOTTED' WHERE id = $1`, [history.booking.id]);
+  await client.query('COMMIT');
+  client.release();
+
+  expect((await deletion).status).toBe(204);
 });

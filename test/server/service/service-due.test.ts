@@ -1,9 +1,12 @@
 import { addMonthsToDate } from '@vos/domain/values/india-time';
 import {
+  bookSlot,
   createAppointment,
+  createSlot,
   getDay,
   getSlotStart,
   signInOwner,
+  updateAppointment,
 } from '../../support/builders/service';
 import { setUpBackend } from '../../support/set-up-backend';
 
@@ -112,4 +115,39 @@ test('the first service follows a corrected delivery date', async () => {
   ]);
 
   expect((await getServiceDue(owner)).dueOn).toBe(addMonthsToDate(deliveredOn, 12));
+});
+
+describe('a reading typed while booking', () => {
+  let owner;
+  beforeEach(async () => {
+    owner = await signInOwner(backend, { delivered_on: getDay(backend, -100), odometer_km: 0 });
+  });
+
+  async function bookWithReading(odometerKm) {
+    return (await bookSlot(owner, await createSlot(backend), { serviceType: 'REPAIR', odometerKm }))
+      .body;
+  }
+
+  test('gives the daily average', async () => {
+    await bookWithReading(8000);
+
+    expect((await getServiceDue(owner)).dueOn).toBe(getDay(backend, 25));
+  });
+
+  test('is replaced by that of the next booking', async () => {
+    const mistyped = await bookWithReading(80_000);
+    await owner.post(`/appointments/${mistyped.id}/cancel`);
+
+    await bookWithReading(8000);
+
+    expect((await getServiceDue(owner)).dueOn).toBe(getDay(backend, 25));
+  });
+
+  test('is replaced by the one that staff take', async () => {
+    const mistyped = await bookWithReading(80_000);
+
+    await updateAppointment(backend, mistyped, { status: 'COMPLETED', final_odometer_km: 8000 });
+
+    expect((await getServiceDue(owner)).dueOn).toBe(getDay(backend, 25));
+  });
 });

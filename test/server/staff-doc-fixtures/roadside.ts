@@ -8,4 +8,5 @@ export async function addFixtures(backend) {
     const vehicle = await createOwnedVehicle(backend, customer, { reg_no: regNo });
     await createRoadsideRequest(customer, vehicle);
   }
+  await createOwnedVehicle(backend, customer, { reg_no: 'MH 14 RS 0003' });
 }

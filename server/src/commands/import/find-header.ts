@@ -35,7 +35,7 @@ async function listCandidates(path: string, delimiter: string, columns: ImportCo
   return candidates;
 }
 
-function listHeaderFaults({ titles }: Header, columns: ImportColumn[]): string[] {
+function listHeaderProblems({ titles }: Header, columns: ImportColumn[]): string[] {
   return columns.flatMap(({ name, isOptional }) => {
     const matches = titles.filter((title) => normalizeTitle(title) === normalizeTitle(name));
     if (matches.length > 1) return [`has the column ${name} more than once`];
@@ -54,10 +54,10 @@ export async function findHeader(path: string, columns: ImportColumn[]): Promise
     throw new ImportError(`No header found: expected a CSV file with the columns ${names}`);
   }
 
-  const faults = listHeaderFaults(header, columns);
-  if (faults.length > 0) {
+  const problems = listHeaderProblems(header, columns);
+  if (problems.length > 0) {
     throw new ImportError(
-      faults.map((fault) => `The header in row ${header.rowNumber} ${fault}`).join('\n'),
+      problems.map((problem) => `The header in row ${header.rowNumber} ${problem}`).join('\n'),
     );
   }
   return header;

@@ -6,7 +6,11 @@ import type { CellType } from './cell';
 const MAX_RUPEES = 1_000_000_000;
 const CURRENCY_MARKS = /^(₹|Rs\.?|INR) ?| ?(\/-|₹|INR)$/gi;
 
-export const integerCell = (min: number, max: number, parse = parseWholeNumber): CellType => ({
+export const createIntegerCell = (
+  min: number,
+  max: number,
+  parse = parseWholeNumber,
+): CellType => ({
   sqlType: 'integer',
   parseText(text) {
     // Three zeros are not dropped: `12.000` could mean twelve thousand.
@@ -17,8 +21,8 @@ export const integerCell = (min: number, max: number, parse = parseWholeNumber):
   },
 });
 
-export const kilometresCell = (min = 0, max = MAX_ODOMETER_KM) =>
-  integerCell(min, max, parseKilometres);
+export const createKilometresCell = (min = 0, max = MAX_ODOMETER_KM) =>
+  createIntegerCell(min, max, parseKilometres);
 
 /** Reads rupees and yields paise. */
 export const rupeesCell: CellType = {
@@ -34,7 +38,7 @@ export const rupeesCell: CellType = {
 };
 
 /** India's latitudes and longitudes do not overlap, so swapped columns are refused. */
-const degreesCell = (min: number, max: number): CellType => ({
+const createDegreesCell = (min: number, max: number): CellType => ({
   sqlType: 'double precision',
   parseText(text) {
     const [, degrees = ''] =
@@ -46,5 +50,5 @@ const degreesCell = (min: number, max: number): CellType => ({
   },
 });
 
-export const latitudeCell = degreesCell(6, 38);
-export const longitudeCell = degreesCell(68, 98);
+export const latitudeCell = createDegreesCell(6, 38);
+export const longitudeCell = createDegreesCell(68, 98);

@@ -7,7 +7,7 @@ import { createRowProblemsError, ImportError } from './import-error';
 import type { ImportKind } from './import-kind';
 import { stageRows } from './stage-rows';
 
-// The lock makes imports take turns, so that none invalidates the checks of another.
+// The lock serializes imports, so that none invalidates the checks of another.
 const BEGIN_IMPORT = `
   BEGIN;
   SET LOCAL app.bulk_import = 'on';
@@ -25,7 +25,7 @@ interface ImportRequest {
   reportProgress: (message: string) => void;
 }
 
-/** Converts a fault of the file into an `ImportError`, and rethrows any other as it is. */
+/** Converts an error caused by the file into an `ImportError`, and rethrows any other as it is. */
 function throwFileError(error: unknown): never {
   if (error instanceof CsvError) {
     const rowNumber = Number(error.records) + 1;

@@ -2,21 +2,19 @@ import { parseIndianMobile } from '@vos/domain/values/phone';
 import { normalizeTypedText } from '@vos/domain/values/typed-text';
 import type { CellType } from './cell';
 
-// Cell types are nouns, as column builders are.
-
 const REFERENCE = /^#?[A-Z\d][A-Z\d ./_#-]*$/;
 const TOLL_FREE_NUMBER = /^18[06]0\d{6,9}$/;
 const TEN_DIGIT_NUMBER = /^(?:\+91|0091|91|0)?([1-9]\d{9})$/;
 const ZERO_FRACTION = /(?<=\d{10})\.0+$/;
 
-export const textCell = (maxLength: number): CellType => ({
+export const createTextCell = (maxLength: number): CellType => ({
   sqlType: 'text',
   parseText: (text) =>
     text.length <= maxLength ? { value: text } : { error: `is over ${maxLength} characters long` },
 });
 
 /** A booking number, registration number or code. */
-export const referenceCell = (maxLength: number): CellType => ({
+export const createReferenceCell = (maxLength: number): CellType => ({
   sqlType: 'text',
   parseText(text) {
     const reference = normalizeTypedText(text)
@@ -24,7 +22,7 @@ export const referenceCell = (maxLength: number): CellType => ({
       .replace(/\p{Dash}/gu, '-');
     if (!REFERENCE.test(reference))
       return { error: 'may hold only A to Z, digits, spaces and the marks - / . _ #' };
-    return textCell(maxLength).parseText(reference);
+    return createTextCell(maxLength).parseText(reference);
   },
 });
 
@@ -62,7 +60,7 @@ function toEnumLabel(text: string): string {
   return normalizeTypedText(text).toUpperCase().replace(/\.$/, '').replace(/[ -]/g, '_');
 }
 
-export const enumCell = (sqlType: string, labels: readonly string[]): CellType => ({
+export const createEnumCell = (sqlType: string, labels: readonly string[]): CellType => ({
   sqlType,
   parseText(text) {
     const value = toEnumLabel(text);
@@ -70,7 +68,7 @@ export const enumCell = (sqlType: string, labels: readonly string[]): CellType =
   },
 });
 
-export const enumListCell = (sqlType: string, labels: readonly string[]): CellType => ({
+export const createEnumListCell = (sqlType: string, labels: readonly string[]): CellType => ({
   sqlType: `${sqlType}[]`,
   parseText(text) {
     const values = text.split(/[,;|/]/).map(toEnumLabel);

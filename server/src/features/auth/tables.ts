@@ -1,10 +1,10 @@
 import { NOTIFICATION_CATEGORIES } from '@vos/domain/notifications/categories';
 import { LANGUAGES } from '@vos/domain/values/language';
 import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn } from '../../db/columns';
 
 export const users = pgTable('users', {
-  id: idColumn(),
+  id: createIdColumn(),
   phone: text(),
   name: text().notNull().default(''),
   email: text(),
@@ -12,23 +12,23 @@ export const users = pgTable('users', {
   mutedCategories: text({ enum: NOTIFICATION_CATEGORIES }).array().notNull().default([]),
   pushToken: text(),
   pushSessionId: uuid(),
-  createdAt: instantColumn().notNull().defaultNow(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
 });
 
 export const sessions = pgTable('sessions', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid().notNull(),
   tokenHash: text().notNull(),
-  createdAt: instantColumn().notNull(),
-  lastUsedAt: instantColumn().notNull(),
-  expiresAt: instantColumn().notNull(),
+  createdAt: createInstantColumn().notNull(),
+  lastUsedAt: createInstantColumn().notNull(),
+  expiresAt: createInstantColumn().notNull(),
 });
 
 export const oneTimeCodes = pgTable('one_time_codes', {
-  id: idColumn(),
+  id: createIdColumn(),
   recipient: text().notNull(),
   codeHash: text().notNull(),
   attemptCount: integer().notNull().default(0),
   isUsed: boolean().notNull().default(false),
-  createdAt: instantColumn().notNull(),
+  createdAt: createInstantColumn().notNull(),
 });

@@ -2,10 +2,10 @@ import type { Booking } from '@vos/domain/bookings/contract';
 import { DELIVERY_LEGS } from '@vos/domain/bookings/delivery';
 import { BOOKING_STAGES } from '@vos/domain/bookings/stages';
 import { date, doublePrecision, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, paiseColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn, createPaiseColumn } from '../../db/columns';
 
 export const bookings = pgTable('bookings', {
-  id: idColumn(),
+  id: createIdColumn(),
   bookingNo: text().notNull(),
   userId: uuid(),
   registeredPhone: text().notNull(),
@@ -14,7 +14,7 @@ export const bookings = pgTable('bookings', {
   variant: text().notNull(),
   colour: text().notNull(),
   dealerId: uuid().notNull(),
-  amountPaid: paiseColumn().notNull(),
+  amountPaid: createPaiseColumn().notNull(),
   stage: text({ enum: BOOKING_STAGES }).notNull().default('BOOKED'),
   stageHistory: jsonb().$type<Booking['stageHistory']>().notNull(),
   etaDate: date(),
@@ -22,15 +22,15 @@ export const bookings = pgTable('bookings', {
   etaHistory: jsonb().$type<Booking['etaHistory']>().notNull().default([]),
   vin: text(),
   vehicleId: uuid(),
-  createdAt: instantColumn().notNull().defaultNow(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
 });
 
 export const deliveryUpdates = pgTable('delivery_updates', {
-  id: idColumn(),
+  id: createIdColumn(),
   bookingId: uuid().notNull(),
   leg: text({ enum: DELIVERY_LEGS }).notNull(),
   lat: doublePrecision(),
   lng: doublePrecision(),
   note: text().notNull().default(''),
-  at: instantColumn().notNull().defaultNow(),
+  at: createInstantColumn().notNull().defaultNow(),
 });

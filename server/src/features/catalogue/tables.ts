@@ -1,6 +1,6 @@
 import { BODY_STYLES } from '@vos/domain/catalogue/body-styles';
 import { doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { idColumn } from '../../db/columns';
+import { createIdColumn } from '../../db/columns';
 
 export const models = pgTable('models', {
   name: text().primaryKey(),
@@ -12,7 +12,7 @@ export const models = pgTable('models', {
 });
 
 export const dealers = pgTable('dealers', {
-  id: idColumn(),
+  id: createIdColumn(),
   code: text().notNull(),
   name: text().notNull(),
   city: text().notNull(),

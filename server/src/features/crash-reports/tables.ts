@@ -1,7 +1,7 @@
 import type { CrashReport } from '@vos/domain/crash-reports/contract';
 import { REPORT_KINDS } from '@vos/domain/crash-reports/report-fields';
 import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns';
+import { createInstantColumn } from '../../db/columns';
 
 export const crashReports = pgTable('crash_reports', {
   id: uuid().primaryKey(),
@@ -11,6 +11,6 @@ export const crashReports = pgTable('crash_reports', {
   platform: text().notNull(),
   frames: jsonb().$type<CrashReport['frames']>().notNull(),
   trail: jsonb().$type<CrashReport['trail']>().notNull(),
-  occurredAt: instantColumn().notNull(),
-  receivedAt: instantColumn().notNull(),
+  occurredAt: createInstantColumn().notNull(),
+  receivedAt: createInstantColumn().notNull(),
 });

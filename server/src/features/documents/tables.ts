@@ -1,6 +1,6 @@
 import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '@vos/domain/documents/requirements';
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn } from '../../db/columns';
 
 export const documentRequirements = pgTable('document_requirements', {
   bookingId: uuid().notNull(),
@@ -12,15 +12,15 @@ export const documentRequirements = pgTable('document_requirements', {
   fileKey: text(),
   uploadedBy: uuid(),
   idempotencyKeys: text().array().notNull().default([]),
-  updatedAt: instantColumn().notNull().defaultNow(),
+  updatedAt: createInstantColumn().notNull().defaultNow(),
 });
 
 export const documentViews = pgTable('document_views', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid(),
   bookingId: uuid().notNull(),
   type: text({ enum: DOCUMENT_TYPES }).notNull(),
   version: integer().notNull(),
   staffName: text().notNull(),
-  viewedAt: instantColumn().notNull().defaultNow(),
+  viewedAt: createInstantColumn().notNull().defaultNow(),
 });

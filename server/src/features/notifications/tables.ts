@@ -1,13 +1,13 @@
 import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn } from '../../db/columns';
 
 export const notifications = pgTable('notifications', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid().notNull(),
   kind: text().notNull(),
   targetId: uuid().notNull(),
   params: jsonb().notNull().default({}),
   isUrgent: boolean().notNull().default(false),
-  createdAt: instantColumn().notNull().defaultNow(),
-  readAt: instantColumn(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
+  readAt: createInstantColumn(),
 });

@@ -6,7 +6,8 @@ import { bookings } from '../bookings/tables';
 import { documentRequirements, documentViews } from '../documents/tables';
 import { notifications } from '../notifications/tables';
 import { roadsideRequests } from '../roadside/tables';
-import { appointments, serviceCentres, waitingListEntries } from '../service/tables';
+import { selectCentreName } from '../service/select-centres';
+import { appointments, waitingListEntries } from '../service/tables';
 import { vehicles } from '../vehicles/tables';
 import { warrantyPurchases } from '../warranty/tables';
 
@@ -24,10 +25,6 @@ function selectOwnRows<Source extends Table>(
     buildJsonObject({ ...Object.fromEntries(columns), ...extraFields }),
     sql`FROM ${table} WHERE ${ownerColumn} = ${users.id}`,
   );
-}
-
-function selectCentreName(centreId: Column) {
-  return sql`(SELECT ${serviceCentres.name} FROM ${serviceCentres} WHERE ${serviceCentres.id} = ${centreId})`;
 }
 
 /** Needs `users`. Lists no image, position or landmark, since the number may have changed hands. */

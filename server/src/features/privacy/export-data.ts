@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@vos/domain/values/duration';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { fetchJson, selectOne } from '../../db/json';
 import { requireFound } from '../../http/api-error';
 import { consumeRateLimit } from '../../http/rate-limit';
 import type { RouteRequest } from '../../http/router';
@@ -13,10 +14,9 @@ export async function exportData({ db }: Context, { userId, now }: RouteRequest<
   const limit = { key: `export:${userId}`, maxCount: MAX_EXPORTS_PER_HOUR, windowMs: HOUR_MS };
   await consumeRateLimit(db, limit, now);
 
-  const [row] = await db
-    // Drizzle drops table names from columns directly inside a field, so this one is nested.
-    .select({ data: sql<typeof customerDataJson._.type>`${customerDataJson}` })
-    .from(users)
-    .where(eq(users.id, userId));
-  return { exportedAt: now.toISOString(), ...requireFound(row).data };
+  const data = await fetchJson(
+    db,
+    selectOne(customerDataJson, sql`FROM ${users} WHERE ${users.id} = ${userId}`),
+  );
+  return { exportedAt: now.toISOString(), ...requireFound(data) };
 }

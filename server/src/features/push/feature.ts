@@ -16,9 +16,6 @@ declare global {
   }
 }
 
-/** Each group runs on workers of its own. */
-export const PUSH_TASK_GROUPS = [['send_urgent_push'], ['send_push_batch', 'check_push_receipts']];
-
 export const pushFeature: Feature = {
   registerRoutes(router, context) {
     router.addRoute('PUT /me/push-token', (request) => registerPushToken(context, request));
@@ -34,6 +31,8 @@ export const pushFeature: Feature = {
     limit_push_retry_delays: () => limitRetryDelays(context),
     delete_abandoned_pushes: () => deleteAbandonedPushes(context),
   }),
+
+  dedicatedTaskGroups: [['send_urgent_push'], ['send_push_batch', 'check_push_receipts']],
 
   schedules: [
     { task: 'limit_push_retry_delays', match: '* * * * *' },

@@ -1,13 +1,13 @@
 import { bigint, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns';
+import { createInstantColumn } from '../../db/columns';
 
 export const pendingPushes = pgTable('pending_pushes', {
   id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
   notificationId: uuid().notNull(),
   batchId: uuid(),
-  createdAt: instantColumn().notNull().defaultNow(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
 });
 
 export const pushRateLimit = pgTable('push_rate_limit', {
-  reservedUntil: instantColumn().notNull(),
+  reservedUntil: createInstantColumn().notNull(),
 });

@@ -1,9 +1,9 @@
 import { ROADSIDE_ISSUES, ROADSIDE_STATUSES } from '@vos/domain/roadside/requests';
 import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn } from '../../db/columns';
 
 export const roadsideRequests = pgTable('roadside_requests', {
-  id: idColumn(),
+  id: createIdColumn(),
   vehicleId: uuid().notNull(),
   userId: uuid(),
   idempotencyKey: text(),
@@ -15,9 +15,9 @@ export const roadsideRequests = pgTable('roadside_requests', {
   isApproximate: boolean().notNull().default(false),
   landmark: text(),
   etaMin: integer(),
-  etaSetAt: instantColumn(),
+  etaSetAt: createInstantColumn(),
   responderName: text(),
   responderPhone: text(),
-  createdAt: instantColumn().notNull().defaultNow(),
-  closedAt: instantColumn(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
+  closedAt: createInstantColumn(),
 });

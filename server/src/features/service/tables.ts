@@ -1,9 +1,9 @@
 import { APPOINTMENT_STATUSES, SERVICE_TYPES } from '@vos/domain/service/appointment';
 import { boolean, date, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn } from '../../db/columns';
 
 export const serviceCentres = pgTable('service_centres', {
-  id: idColumn(),
+  id: createIdColumn(),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   unitX: doublePrecision().notNull(),
@@ -22,7 +22,7 @@ export const serviceCentres = pgTable('service_centres', {
 
 export const serviceSlots = pgTable('service_slots', {
   centreId: uuid().notNull(),
-  start: instantColumn().notNull(),
+  start: createInstantColumn().notNull(),
   capacity: integer().notNull(),
   booked: integer().notNull().default(0),
   scheduledCapacity: integer(),
@@ -30,12 +30,12 @@ export const serviceSlots = pgTable('service_slots', {
 });
 
 export const appointments = pgTable('appointments', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid(),
   vehicleId: uuid().notNull(),
   centreId: uuid().notNull(),
   serviceType: text({ enum: SERVICE_TYPES }).notNull(),
-  slotStart: instantColumn().notNull(),
+  slotStart: createInstantColumn().notNull(),
   odometerKm: integer().notNull(),
   notes: text(),
   status: text({ enum: APPOINTMENT_STATUSES }).notNull().default('REQUESTED'),
@@ -43,11 +43,11 @@ export const appointments = pgTable('appointments', {
   workDone: text(),
   rescheduleCount: integer().notNull().default(0),
   idempotencyKey: text(),
-  createdAt: instantColumn().notNull().defaultNow(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
 });
 
 export const waitingListEntries = pgTable('waiting_list_entries', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid().notNull(),
   vehicleId: uuid().notNull(),
   centreId: uuid().notNull(),

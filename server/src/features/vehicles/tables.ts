@@ -1,8 +1,8 @@
 import { date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn } from '../../db/columns';
+import { createIdColumn } from '../../db/columns';
 
 export const vehicles = pgTable('vehicles', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid(),
   registeredPhone: text().notNull(),
   regNo: text(),

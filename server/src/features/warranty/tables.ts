@@ -1,14 +1,14 @@
 import { COVERED_PARTS } from '@vos/domain/warranty/covered-parts';
 import { PURCHASE_STATUSES, REFUND_REASONS } from '@vos/domain/warranty/purchase';
 import { boolean, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, paiseColumn } from '../../db/columns';
+import { createIdColumn, createInstantColumn, createPaiseColumn } from '../../db/columns';
 
 export const warrantyPlans = pgTable('warranty_plans', {
-  id: idColumn(),
+  id: createIdColumn(),
   model: text().notNull(),
   years: integer().notNull(),
   kmLimit: integer().notNull(),
-  price: paiseColumn().notNull(),
+  price: createPaiseColumn().notNull(),
   maxVehicleAgeDays: integer().notNull(),
   maxOdometerKm: integer().notNull(),
   coveredParts: text({ enum: COVERED_PARTS })
@@ -19,7 +19,7 @@ export const warrantyPlans = pgTable('warranty_plans', {
 });
 
 export const warrantyPurchases = pgTable('warranty_purchases', {
-  id: idColumn(),
+  id: createIdColumn(),
   userId: uuid(),
   vehicleId: uuid().notNull(),
   planId: uuid().notNull(),
@@ -29,15 +29,15 @@ export const warrantyPurchases = pgTable('warranty_purchases', {
   endsOn: date().notNull(),
   years: integer().notNull(),
   kmLimit: integer().notNull(),
-  price: paiseColumn().notNull(),
+  price: createPaiseColumn().notNull(),
   coveredParts: text({ enum: COVERED_PARTS }).array().notNull(),
   odometerKm: integer().notNull(),
   paymentId: text(),
-  paidAmount: paiseColumn(),
+  paidAmount: createPaiseColumn(),
   refundReason: text({ enum: REFUND_REASONS }),
-  nextCheckAt: instantColumn(),
+  nextCheckAt: createInstantColumn(),
   idempotencyKey: text(),
-  createdAt: instantColumn().notNull().defaultNow(),
+  createdAt: createInstantColumn().notNull().defaultNow(),
 });
 
 export type PurchaseRow = typeof warrantyPurchases.$inferSelect;

@@ -3,7 +3,13 @@ import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
 import { dateCell } from '../date-cell';
 import type { ImportKind } from '../import-kind';
 import { rupeesCell } from '../number-cells';
-import { enumCell, mobileCell, referenceCell, textCell, vinCell } from '../text-cells';
+import {
+  createEnumCell,
+  mobileCell,
+  createReferenceCell,
+  createTextCell,
+  vinCell,
+} from '../text-cells';
 import { dealerCodeColumn } from './dealers';
 import { modelColumn } from './models';
 
@@ -13,16 +19,16 @@ const IS_NEW = `NOT EXISTS (
 /** Never changes a stored booking, which staff may have moved on since the file was made. */
 export const bookingImport: ImportKind = {
   columns: [
-    { name: 'booking_no', type: referenceCell(32) },
+    { name: 'booking_no', type: createReferenceCell(32) },
     { name: 'phone', type: mobileCell },
-    { name: 'customer_name', type: textCell(MAX_NAME_LENGTH), isOptional: true },
+    { name: 'customer_name', type: createTextCell(MAX_NAME_LENGTH), isOptional: true },
     modelColumn,
-    { name: 'variant', type: textCell(MAX_NAME_LENGTH) },
-    { name: 'colour', type: textCell(MAX_NAME_LENGTH) },
+    { name: 'variant', type: createTextCell(MAX_NAME_LENGTH) },
+    { name: 'colour', type: createTextCell(MAX_NAME_LENGTH) },
     dealerCodeColumn,
     { name: 'amount_paid', type: rupeesCell },
     { name: 'booked_on', type: dateCell },
-    { name: 'stage', type: enumCell('booking_stage', BOOKING_STAGES) },
+    { name: 'stage', type: createEnumCell('booking_stage', BOOKING_STAGES) },
     { name: 'eta_date', type: dateCell, isOptional: true },
     { name: 'vin', type: vinCell, isOptional: true },
   ],

@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
 import { hoursCell } from '../hours-cell';
 import type { ImportKind } from '../import-kind';
-import { integerCell, latitudeCell, longitudeCell } from '../number-cells';
-import { phoneCell, referenceCell, textCell } from '../text-cells';
+import { createIntegerCell, latitudeCell, longitudeCell } from '../number-cells';
+import { phoneCell, createReferenceCell, createTextCell } from '../text-cells';
 import { buildConflictUpdate } from './conflict-update';
 
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
@@ -29,17 +29,17 @@ export const centreImport: ImportKind = {
   columns: [
     {
       name: 'code',
-      type: referenceCell(32),
+      type: createReferenceCell(32),
       references: { table: 'service_centres', column: 'code', mayBeNew: true },
     },
-    { name: 'name', type: textCell(MAX_NAME_LENGTH) },
-    { name: 'address', type: textCell(200) },
-    { name: 'city', type: textCell(MAX_NAME_LENGTH) },
+    { name: 'name', type: createTextCell(MAX_NAME_LENGTH) },
+    { name: 'address', type: createTextCell(200) },
+    { name: 'city', type: createTextCell(MAX_NAME_LENGTH) },
     { name: 'phone', type: phoneCell },
     { name: 'lat', type: latitudeCell },
     { name: 'lng', type: longitudeCell },
-    { name: 'slot_minutes', type: integerCell(15, 480) },
-    { name: 'slot_capacity', type: integerCell(1, 1000) },
+    { name: 'slot_minutes', type: createIntegerCell(15, 480) },
+    { name: 'slot_capacity', type: createIntegerCell(1, 1000) },
     ...WEEKDAYS.map((name) => ({ name, type: hoursCell })),
   ],
   uniqueKeys: { code: 'code' },

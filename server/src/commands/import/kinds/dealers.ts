@@ -1,12 +1,12 @@
 import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
 import type { ImportColumn, ImportKind } from '../import-kind';
 import { latitudeCell, longitudeCell } from '../number-cells';
-import { phoneCell, referenceCell, textCell } from '../text-cells';
+import { phoneCell, createReferenceCell, createTextCell } from '../text-cells';
 import { buildConflictUpdate } from './conflict-update';
 
 export const dealerCodeColumn: ImportColumn = {
   name: 'dealer_code',
-  type: referenceCell(32),
+  type: createReferenceCell(32),
   references: { table: 'dealers', column: 'code' },
 };
 
@@ -17,8 +17,8 @@ export const dealerImport: ImportKind = {
       type: dealerCodeColumn.type,
       references: { table: 'dealers', column: 'code', mayBeNew: true },
     },
-    { name: 'name', type: textCell(MAX_NAME_LENGTH) },
-    { name: 'city', type: textCell(MAX_NAME_LENGTH) },
+    { name: 'name', type: createTextCell(MAX_NAME_LENGTH) },
+    { name: 'city', type: createTextCell(MAX_NAME_LENGTH) },
     { name: 'phone', type: phoneCell },
     { name: 'lat', type: latitudeCell, isOptional: true },
     { name: 'lng', type: longitudeCell, isOptional: true },

@@ -1,13 +1,13 @@
 import { BODY_STYLES } from '@vos/domain/catalogue/body-styles';
 import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
 import type { ImportColumn, ImportKind } from '../import-kind';
-import { integerCell, kilometresCell } from '../number-cells';
-import { enumCell, textCell } from '../text-cells';
+import { createIntegerCell, createKilometresCell } from '../number-cells';
+import { createEnumCell, createTextCell } from '../text-cells';
 import { buildConflictUpdate } from './conflict-update';
 
 export const modelColumn: ImportColumn = {
   name: 'model',
-  type: textCell(MAX_NAME_LENGTH),
+  type: createTextCell(MAX_NAME_LENGTH),
   references: { table: 'models', column: 'name' },
 };
 
@@ -15,14 +15,14 @@ export const modelImport: ImportKind = {
   columns: [
     {
       name: 'name',
-      type: textCell(MAX_NAME_LENGTH),
+      type: createTextCell(MAX_NAME_LENGTH),
       references: { table: 'models', column: 'name', mayBeNew: true },
     },
-    { name: 'body_style', type: enumCell('body_style', BODY_STYLES) },
-    { name: 'standard_warranty_years', type: integerCell(1, 15) },
-    { name: 'standard_warranty_km', type: kilometresCell() },
-    { name: 'service_interval_months', type: integerCell(1, 60) },
-    { name: 'service_interval_km', type: kilometresCell(1000, 100_000) },
+    { name: 'body_style', type: createEnumCell('body_style', BODY_STYLES) },
+    { name: 'standard_warranty_years', type: createIntegerCell(1, 15) },
+    { name: 'standard_warranty_km', type: createKilometresCell() },
+    { name: 'service_interval_months', type: createIntegerCell(1, 60) },
+    { name: 'service_interval_km', type: createKilometresCell(1000, 100_000) },
   ],
   uniqueKeys: { name: 'lower(name)' },
   upsert: `

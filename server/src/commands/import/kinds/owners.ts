@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
 import { dateCell } from '../date-cell';
 import type { ImportKind } from '../import-kind';
-import { kilometresCell } from '../number-cells';
-import { mobileCell, referenceCell, textCell, vinCell } from '../text-cells';
+import { createKilometresCell } from '../number-cells';
+import { mobileCell, createReferenceCell, createTextCell, vinCell } from '../text-cells';
 import { dealerCodeColumn } from './dealers';
 import { modelColumn } from './models';
 
@@ -12,14 +12,14 @@ const IS_NEW = 'NOT EXISTS (SELECT FROM vehicles WHERE vin = staged.vin)';
 export const ownerImport: ImportKind = {
   columns: [
     { name: 'vin', type: vinCell },
-    { name: 'reg_no', type: referenceCell(20), isOptional: true },
+    { name: 'reg_no', type: createReferenceCell(20), isOptional: true },
     { name: 'phone', type: mobileCell },
     modelColumn,
-    { name: 'variant', type: textCell(MAX_NAME_LENGTH), isOptional: true },
-    { name: 'colour', type: textCell(MAX_NAME_LENGTH), isOptional: true },
+    { name: 'variant', type: createTextCell(MAX_NAME_LENGTH), isOptional: true },
+    { name: 'colour', type: createTextCell(MAX_NAME_LENGTH), isOptional: true },
     { ...dealerCodeColumn, isOptional: true },
     { name: 'delivered_on', type: dateCell },
-    { name: 'odometer_km', type: kilometresCell(), isOptional: true },
+    { name: 'odometer_km', type: createKilometresCell(), isOptional: true },
   ],
   uniqueKeys: { vin: 'vin', reg_no: 'normalize_reference(reg_no)' },
   checks: [

@@ -60,6 +60,21 @@ CREATE TABLE warranty_purchases (
 CREATE INDEX ON warranty_purchases (vehicle_id, created_at DESC);
 CREATE INDEX ON warranty_purchases (next_check_at) WHERE next_check_at IS NOT NULL;
 
+-- For cover that was sold outside the app, which the database's owner inserts.
+CREATE FUNCTION copy_plan_terms() RETURNS trigger
+LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+BEGIN
+  SELECT plan.years, plan.km_limit, plan.price, plan.covered_parts, coalesce(NEW.user_id, vehicle.user_id),
+         coalesce(NEW.odometer_km, vehicle.odometer_km), CASE WHEN NEW.status IN ('ACTIVE', 'REFUNDED') THEN plan.price END
+  INTO NEW.years, NEW.km_limit, NEW.price, NEW.covered_parts, NEW.user_id, NEW.odometer_km, NEW.paid_amount
+  FROM warranty_plans AS plan, vehicles AS vehicle
+  WHERE plan.id = NEW.plan_id AND vehicle.id = NEW.vehicle_id;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER copy_plan_terms BEFORE INSERT ON warranty_purchases
+FOR EACH ROW WHEN (NEW.price IS NULL) EXECUTE FUNCTION copy_plan_terms();
+
 CREATE SEQUENCE certificate_numbers START 10000001;
 
 CREATE FUNCTION assign_certificate_no() RETURNS trigger

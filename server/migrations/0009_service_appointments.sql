@@ -1,56 +1,6 @@
 CREATE TYPE service_type AS ENUM ('PERIODIC', 'REPAIR', 'INSPECTION');
 CREATE TYPE appointment_status AS ENUM ('REQUESTED', 'CONFIRMED', 'COMPLETED', 'CANCELLED', 'NO_SHOW');
 
-CREATE TABLE service_centres (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  lat latitude NOT NULL,
-  lng longitude NOT NULL,
-  -- The position as a unit vector, so that sorting by distance needs no trigonometry per row.
-  unit_x double precision NOT NULL GENERATED ALWAYS AS (cosd(lat) * cosd(lng)) STORED,
-  unit_y double precision NOT NULL GENERATED ALWAYS AS (cosd(lat) * sind(lng)) STORED,
-  unit_z double precision NOT NULL GENERATED ALWAYS AS (sind(lat)) STORED,
-  is_active boolean NOT NULL DEFAULT true,
-  code varchar(32) NOT NULL UNIQUE DEFAULT replace(gen_random_uuid()::text, '-', ''),
-  name varchar(100) NOT NULL,
-  address varchar(200) NOT NULL DEFAULT '',
-  city varchar(100) NOT NULL DEFAULT '',
-  phone phone_number NOT NULL,
-  search_text text NOT NULL GENERATED ALWAYS AS (lower(name || ' ' || address || ' ' || city)) STORED,
-  slot_minutes integer NOT NULL DEFAULT 60
-    CONSTRAINT "slot_minutes is between 15 and 480" CHECK (slot_minutes BETWEEN 15 AND 480),
-  slot_capacity integer NOT NULL DEFAULT 2
-    CONSTRAINT "slot_capacity is between 1 and 1000" CHECK (slot_capacity BETWEEN 1 AND 1000)
-);
-
-CREATE TABLE service_centre_hours (
-  centre_id uuid NOT NULL REFERENCES service_centres,
-  weekday integer NOT NULL CONSTRAINT "weekday is 1 (Monday) to 7 (Sunday)" CHECK (weekday BETWEEN 1 AND 7),
-  opens_at time(0) NOT NULL,
-  closes_at time(0) NOT NULL,
-  PRIMARY KEY (centre_id, weekday, opens_at),
-  CONSTRAINT "opens_at is before closes_at" CHECK (opens_at < closes_at)
-);
-
-CREATE TABLE service_centre_holidays (
-  centre_id uuid NOT NULL REFERENCES service_centres,
-  day calendar_date NOT NULL,
-  PRIMARY KEY (centre_id, day)
-);
-
-CREATE TABLE service_slots (
-  centre_id uuid NOT NULL REFERENCES service_centres,
-  -- Milliseconds, so that a start read from JSON identifies its slot.
-  start timestamptz(3) NOT NULL,
-  capacity integer NOT NULL,
-  booked integer NOT NULL DEFAULT 0,
-  -- The capacity that the weekly hours gave. NULL for a slot that staff inserted.
-  scheduled_capacity integer,
-  -- False for a booked slot that the weekly hours no longer contain.
-  is_offered boolean NOT NULL DEFAULT true,
-  PRIMARY KEY (centre_id, start),
-  CONSTRAINT "booked is between 0 and capacity" CHECK (booked BETWEEN 0 AND capacity)
-) WITH (fillfactor = 85);
-
 CREATE TABLE appointments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- The vehicle's owner at the time. NULL after a resale, when only the service record remains.
@@ -76,22 +26,6 @@ CREATE UNIQUE INDEX "a vehicle has one REQUESTED or CONFIRMED appointment at a t
   ON appointments (vehicle_id) WHERE status IN ('REQUESTED', 'CONFIRMED');
 CREATE INDEX ON appointments (vehicle_id, slot_start DESC) WHERE status = 'COMPLETED';
 CREATE INDEX ON appointments (centre_id, slot_start);
-
-CREATE FUNCTION queue_slot_fill() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  PERFORM graphile_worker.add_job('fill_service_slots', job_key => 'fill_service_slots');
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER queue_slot_fill AFTER UPDATE OF is_active, slot_minutes, slot_capacity ON service_centres
-FOR EACH STATEMENT EXECUTE FUNCTION queue_slot_fill();
-
-CREATE TRIGGER queue_slot_fill AFTER INSERT OR UPDATE OR DELETE ON service_centre_hours
-FOR EACH STATEMENT EXECUTE FUNCTION queue_slot_fill();
-
-CREATE TRIGGER queue_slot_fill AFTER INSERT OR UPDATE OR DELETE ON service_centre_holidays
-FOR EACH STATEMENT EXECUTE FUNCTION queue_slot_fill();
 
 -- For inserts by staff. A customer's own insert publishes nothing: the response carries the row,
 -- and NOTIFY would serialize the commits of all bookings.
@@ -179,6 +113,18 @@ FOR EACH ROW WHEN (NEW.reschedule_count > OLD.reschedule_count) EXECUTE FUNCTION
 
 CREATE TRIGGER move_3_release_seat AFTER UPDATE OF centre_id, slot_start ON appointments
 FOR EACH ROW WHEN (NEW.reschedule_count > OLD.reschedule_count) EXECUTE FUNCTION release_seat();
+
+CREATE FUNCTION assume_final_odometer() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.final_odometer_km := NEW.odometer_km;
+  RETURN NEW;
+END $$;
+
+-- Only for a past visit that staff insert: in an update, odometer_km is the customer's unchecked entry.
+CREATE TRIGGER assume_final_odometer BEFORE INSERT ON appointments
+FOR EACH ROW WHEN (NEW.status = 'COMPLETED' AND NEW.final_odometer_km IS NULL)
+EXECUTE FUNCTION assume_final_odometer();
 
 -- Lowers the vehicle's odometer only to correct this visit's own reading.
 CREATE FUNCTION copy_final_odometer() RETURNS trigger

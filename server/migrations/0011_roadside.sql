@@ -30,6 +30,20 @@ CREATE INDEX ON roadside_requests (user_id, created_at DESC) WHERE status IN ('O
 CREATE INDEX ON roadside_requests (vehicle_id);
 CREATE INDEX ON roadside_requests (created_at) WHERE lat IS NOT NULL OR landmark IS NOT NULL;
 
+-- For a request that staff take over the helpline.
+CREATE FUNCTION assign_roadside_owner() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  SELECT user_id INTO NEW.user_id FROM vehicles WHERE id = NEW.vehicle_id FOR NO KEY UPDATE;
+  IF NEW.user_id IS NULL THEN
+    PERFORM refuse_write(format('Vehicle %s is not linked to a customer', NEW.vehicle_id));
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER assign_owner BEFORE INSERT ON roadside_requests
+FOR EACH ROW WHEN (NEW.user_id IS NULL) EXECUTE FUNCTION assign_roadside_owner();
+
 -- A live request may move back, so that the owner learns that a responder dropped out.
 CREATE FUNCTION change_roadside_status() RETURNS trigger
 LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
@@ -58,7 +72,7 @@ BEGIN
   RETURN NEW;
 END $$;
 
-CREATE TRIGGER start_eta BEFORE UPDATE OF eta_min ON roadside_requests
+CREATE TRIGGER start_eta BEFORE INSERT OR UPDATE OF eta_min ON roadside_requests
 FOR EACH ROW EXECUTE FUNCTION start_roadside_eta();
 
 CREATE FUNCTION notify_roadside_status() RETURNS trigger
