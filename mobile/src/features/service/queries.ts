@@ -22,7 +22,8 @@ export function getAllCentresQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ['all-centres'],
     queryFn: () => fetchCentresFrom(api, 0),
-    staleTime: DAY_MS,
+    // Unlike a duration, `static` also ignores the invalidation at each launch and reconnection.
+    staleTime: ({ state }) => (Date.now() - state.dataUpdatedAt < DAY_MS ? 'static' : 0),
     meta: { topics: [] },
   });
 }

@@ -24,7 +24,8 @@ export function DayStrip({ days, selectedDay, onSelect }: DayStripProps) {
   const scrollRef = useRef<ScrollView>(null);
 
   function scrollIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - layout.width), animated: false });
+    const previousDayX = layout.x - spacing.sm - layout.width;
+    scrollRef.current?.scrollTo({ x: Math.max(0, previousDayX - spacing.lg), animated: false });
   }
 
   return (

@@ -25,7 +25,7 @@ export const slotStrings = defineStrings({
     fullText: 'इस दिन के सभी स्लॉट भर चुके हैं।',
     waitingText: 'इस दिन स्लॉट खाली होने पर हम आपको बताएँगे। तब तक आप कोई और दिन बुक कर सकते हैं।',
     joinWaitingList: 'स्लॉट खाली हो तो बताएँ',
-    leaveWaitingList: 'अब न बताएँ',
+    leaveWaitingList: 'वेटिंग लिस्ट से हटें',
     noSlotsTitle: 'इस सेंटर में कोई स्लॉट नहीं है',
     noSlotsText: 'अगले 30 दिनों में कोई स्लॉट नहीं है। सेंटर को कॉल करें, या दूसरा सेंटर चुनें।',
   },

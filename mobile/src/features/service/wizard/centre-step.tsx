@@ -100,7 +100,7 @@ export function CentreStep({
   );
 
   return (
-    <StepScreen step="centre" send={send} scrolls={false}>
+    <StepScreen step="centre" context={context} send={send} scrolls={false}>
       <FlashList
         data={listedCentres}
         keyExtractor={(centre) => centre.id}

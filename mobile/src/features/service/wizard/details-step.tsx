@@ -88,6 +88,7 @@ export function DetailsStep({ context, send, storedKm, isConfirmingJump }: Detai
   return (
     <StepScreen
       step="details"
+      context={context}
       send={send}
       footer={<Button label={t('next')} onPress={submitForm} />}
     >

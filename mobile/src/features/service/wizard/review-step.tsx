@@ -55,7 +55,7 @@ export function ReviewStep({ context, send, answers, isSubmitting }: ReviewStepP
   );
 
   return (
-    <StepScreen step="review" send={send} footer={footer}>
+    <StepScreen step="review" context={context} send={send} footer={footer}>
       <Card>
         <Stack>
           <Text variant="title">{formatInstant(answers.slotStart, 'weekdayDateTime')}</Text>

@@ -9,7 +9,7 @@ import { StepScreen, type StepProps } from './step-screen';
 export function SlotStep({ context, send, centre }: StepProps & { centre: ServiceCentre }) {
   const query = useSlots(centre.id);
   return (
-    <StepScreen step="slot" send={send} onRefresh={query.refetch}>
+    <StepScreen step="slot" context={context} send={send} onRefresh={query.refetch}>
       <Text color="muted">{centre.name}</Text>
       <FailureNotice error={context.failure} />
       <QueryContent query={query}>

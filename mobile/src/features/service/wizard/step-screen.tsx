@@ -20,15 +20,16 @@ export interface StepProps {
   send: (event: WizardEvent) => void;
 }
 
-interface StepScreenProps extends Omit<ScreenProps, 'title'>, Pick<StepProps, 'send'> {
+interface StepScreenProps extends Omit<ScreenProps, 'title'>, StepProps {
   step: (typeof STEPS)[number];
 }
 
-export function StepScreen({ step, send, children, ...props }: StepScreenProps) {
+export function StepScreen({ step, context, send, children, ...props }: StepScreenProps) {
   const t = useStrings(wizardStrings);
   const title = useStrings(serviceStrings)('book');
   const closeLabel = useStrings(commonStrings)('close');
-  const stepNumber = STEPS.indexOf(step) + 1;
+  const steps = context.canChooseVehicle ? STEPS : STEPS.slice(1);
+  const stepNumber = steps.indexOf(step) + 1;
 
   return (
     <Screen
@@ -37,10 +38,10 @@ export function StepScreen({ step, send, children, ...props }: StepScreenProps) 
       action={<IconButton icon={X} label={closeLabel} onPress={() => send({ type: 'EXIT' })} />}
     >
       <Stack gap="sm" style={props.scrolls === false && styles.padded}>
-        <StepBar stepCount={STEPS.length} reachedCount={stepNumber} />
+        <StepBar stepCount={steps.length} reachedCount={stepNumber} />
         <Stack accessible role="heading" aria-live="polite">
           <Text variant="caption" color="muted">
-            {t('stepCount', { stepNumber, stepCount: STEPS.length })}
+            {t('stepCount', { stepNumber, stepCount: steps.length })}
           </Text>
           <Text variant="heading">{t(`step.${step}`)}</Text>
         </Stack>

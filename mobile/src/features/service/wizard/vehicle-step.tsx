@@ -58,7 +58,7 @@ export function VehicleStep({ context, send }: StepProps) {
   );
 
   return (
-    <StepScreen step="vehicle" send={send} scrolls={false} footer={footer}>
+    <StepScreen step="vehicle" context={context} send={send} scrolls={false} footer={footer}>
       <PagedList
         query={query}
         renderItem={(vehicle) => <VehicleChoice vehicle={vehicle} context={context} send={send} />}
