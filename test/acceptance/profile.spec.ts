@@ -23,6 +23,10 @@ describeInBothLanguages((language) => {
     await expect(phone.getText(t('nameEmpty'))).toBeVisible();
     await phone.auditScreen('profile-name');
     await phone.getField(t('nameLabel')).fill(' Asha  Kulkarni ');
+    await phone.goBack();
+    await expect(phone.getText(t('discardTitle'))).toBeVisible();
+    await phone.auditScreen('profile-discard');
+    await phone.getButton(t('keepEditing')).click();
     await phone.getButton(t('save')).click();
 
     await phone.getButton(t('addEmail')).click();

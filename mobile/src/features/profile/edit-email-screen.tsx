@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { errors } from '@vos/domain/errors';
 import { parseEmail } from '@vos/domain/profile/email';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { WriteButton } from '../../ui/write-button';
 import { authStrings } from '../auth/strings';
+import { DiscardGuard } from './discard-guard';
 import { useProfile, useRequestEmailCode } from './queries';
 import { RemoveEmailButton } from './remove-email-button';
 import { profileStrings } from './strings';
@@ -20,6 +21,7 @@ export function EditEmailScreen() {
   const t = useStrings(profileStrings);
   const sendLabel = useStrings(authStrings)('sendCode');
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const currentEmail = useProfile().data?.email;
   const requestCode = useRequestEmailCode((sent) => {
     if (navigation.isFocused()) navigation.navigate('ConfirmEmail', sent);
@@ -62,6 +64,7 @@ export function EditEmailScreen() {
         onSubmitEditing={submitForm}
       />
       {currentEmail ? <RemoveEmailButton /> : null}
+      <DiscardGuard hasChanges={form.formState.isDirty && isFocused} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { normalizeName } from '@vos/domain/profile/name';
 import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { useStrings } from '../../i18n/use-strings';
@@ -9,6 +10,7 @@ import { FailureNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { FormTextField } from '../../ui/text-field';
 import { WriteButton } from '../../ui/write-button';
+import { DiscardGuard } from './discard-guard';
 import { useProfile, useUpdateProfile } from './queries';
 import { profileStrings } from './strings';
 
@@ -24,10 +26,12 @@ export function EditNameScreen() {
       .max(MAX_NAME_LENGTH, t('nameTooLong', { maxLength: MAX_NAME_LENGTH })),
   });
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { name: currentName } });
-  const submitForm = () =>
-    void form.handleSubmit((changes) =>
-      updateProfile.mutate(changes, { onSuccess: () => navigation.goBack() }),
-    )();
+  const submitForm = () => void form.handleSubmit((changes) => updateProfile.mutate(changes))();
+
+  // An effect, so that the guard is lifted before the screen closes.
+  useEffect(() => {
+    if (updateProfile.isSuccess) navigation.goBack();
+  }, [updateProfile.isSuccess, navigation]);
 
   return (
     <Screen
@@ -51,6 +55,7 @@ export function EditNameScreen() {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
+      <DiscardGuard hasChanges={form.formState.isDirty && !updateProfile.isSuccess} />
     </Screen>
   );
 }
