@@ -1,6 +1,7 @@
 import { formatInstant } from '@vos/domain/values/date-format';
 import { bookingDetailStrings } from '../../mobile/src/features/booking-detail/strings';
 import { notificationStrings } from '../../mobile/src/features/notifications/strings';
+import { roadsideStrings } from '../../mobile/src/features/roadside/strings';
 import { createLinkedBooking, moveBooking } from '../support/builders/bookings';
 import { rejectDocument, uploadDocument } from '../support/builders/documents';
 import { describeInBothLanguages, expect, test } from './support/fixtures';
@@ -29,6 +30,10 @@ describeInBothLanguages((language) => {
     await rejectDocument(backend, booking);
     await moveBooking(backend, booking, 'ALLOTTED');
     await expect(banner).toContainText('Shikhar');
+    // A trial click waits while another element covers its target.
+    await phone.getButton(t('inboxWithUnread')).click({ trial: true });
+    await phone.getButton(roadsideStrings[language]('title')).click({ trial: true });
+    await expect(banner).toBeVisible();
     await phone.auditScreen('inbox-banner');
     await page.clock.fastForward(8000);
     await expect(banner).toBeHidden();

@@ -8,7 +8,6 @@ import {
 import { expect, test } from './support/fixtures';
 import {
   buyWithCard,
-  dismissBanner,
   getBuyButton,
   getPayButton,
   openVehicle,
@@ -30,7 +29,6 @@ test('acceptance check 11: a 2-year plan paid by test card is ACTIVE with its ce
   await openVehicle(phone, customer, vehicle);
 
   await buyWithCard(phone, 'approved');
-  await dismissBanner(phone);
 
   await expect(phone.getText('Extended warranty is active')).toBeVisible();
   const [purchase] = await listPurchases(backend, vehicle);

@@ -5,7 +5,7 @@ import type { ApiEnvironment } from '../api/create-api-client';
 import { startSync } from '../api/start-sync';
 import type { Session } from '../features/auth/session-manager';
 import { UploadQueueProvider } from '../features/documents/upload-queue-provider';
-import { NotificationBanner } from '../features/notifications/notification-banner';
+import { NotificationBannerProvider } from '../features/notifications/notification-banner';
 import { DetailPrefetcher } from '../features/offline/detail-prefetcher';
 import { CustomerFilesContext } from '../storage/customer-files';
 import { RootNavigator } from './root-navigator';
@@ -28,16 +28,15 @@ export function SignedInApp({ session, environment, target, setTarget }: SignedI
       <CustomerFilesContext value={session.files}>
         <QueryClientProvider client={session.queryClient}>
           <UploadQueueProvider>
-            <RootNavigator target={target} setTarget={setTarget} />
-          </UploadQueueProvider>
-          <DetailPrefetcher />
-          {notificationId ? (
-            <NotificationBanner
+            <NotificationBannerProvider
               id={notificationId}
               onOpen={setTarget}
               onClose={() => setNotificationId(undefined)}
-            />
-          ) : null}
+            >
+              <RootNavigator target={target} setTarget={setTarget} />
+            </NotificationBannerProvider>
+          </UploadQueueProvider>
+          <DetailPrefetcher />
         </QueryClientProvider>
       </CustomerFilesContext>
     </ApiContext>

@@ -8,6 +8,7 @@ import { useStrings } from '../i18n/use-strings';
 import { IconButton } from './icon-button';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { Row, Stack } from './layout';
+import { OverlayArea } from './screen-overlay';
 import { Text } from './text';
 import { spacing, useColors } from './theme';
 import { useRefreshControl } from './use-refresh-control';
@@ -65,17 +66,19 @@ export function Screen({
           </Text>
           {action}
         </Row>
-        {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <Stack fill>{children}</Stack>
-        )}
+        <OverlayArea>
+          {scrolls ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <Stack fill>{children}</Stack>
+          )}
+        </OverlayArea>
         {footer ? (
           <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
         ) : null}

@@ -1,6 +1,5 @@
 import { formatPaise } from '@vos/domain/values/money';
 import { TEST_CARDS } from '../../../dev/payments/test-cards';
-import { notificationStrings } from '../../../mobile/src/features/notifications/strings';
 import { warrantyStrings } from '../../../mobile/src/features/warranty/strings';
 import { PLAN_PRICE } from '../../support/builders/warranty';
 
@@ -15,11 +14,6 @@ export function getBuyButton(phone) {
 
 export function getPayButton(phone, price = PLAN_PRICE) {
   return phone.getButton(warrantyStrings[phone.language]('pay', { amount: formatPaise(price) }));
-}
-
-/** The banner of a new notification covers the Back button. */
-export function dismissBanner(phone) {
-  return phone.getButton(notificationStrings[phone.language]('dismiss')).click();
 }
 
 export async function submitCard(phone, cardName) {

@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useApi } from '../../api/context';
 import { offsetPaging } from '../../api/paging';
 import { refreshQueries } from '../../api/query-client';
@@ -15,11 +21,11 @@ export function useInbox() {
   });
 }
 
-export function useNotification(id: string) {
+export function useNotification(id: string | undefined) {
   const api = useApi();
   return useQuery({
     queryKey: ['notification', id],
-    queryFn: () => api.callRoute('GET /notifications/:id', { params: { id } }),
+    queryFn: id ? () => api.callRoute('GET /notifications/:id', { params: { id } }) : skipToken,
     gcTime: 0,
     meta: { topics: [], isTransient: true },
   });

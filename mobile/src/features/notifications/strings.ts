@@ -15,7 +15,7 @@ export const notificationStrings = defineStrings({
     inbox: 'इनबॉक्स',
     inboxWithUnread: 'इनबॉक्स, नई सूचनाएँ हैं',
     unread: 'नई',
-    markAllRead: 'सभी को पढ़ा हुआ मानें',
+    markAllRead: 'सभी पढ़ लीं',
     emptyTitle: 'अभी कोई सूचना नहीं है',
     emptyText: 'ऑर्डर, सर्विस, रोडसाइड मदद और वारंटी की हर खबर यहाँ दिखेगी।',
     banner: 'नई सूचना',
