@@ -2,14 +2,14 @@ import { maker } from '@vos/domain/maker';
 import { useColorScheme, type TextStyle } from 'react-native';
 
 const lightColors = {
-  background: '#F4F4F2',
+  background: '#F3F5F7',
   surface: '#FFFFFF',
-  border: '#E0E1DF',
+  border: '#DFE2E6',
   outline: '#7C8289',
   scrim: 'rgba(8, 10, 12, 0.55)',
   text: '#14171A',
   muted: '#565D65',
-  mutedTint: '#E9EAE8',
+  mutedTint: '#E8EBEE',
   accent: maker.accent.light,
   accentTint: `${maker.accent.light}1A`,
   onAccent: '#FFFFFF',
@@ -59,7 +59,7 @@ export const MIN_TOUCH_SIZE = 48;
 export const typeScale = {
   display: { fontSize: 30, lineHeight: 42, fontWeight: '700' },
   title: { fontSize: 21, lineHeight: 30, fontWeight: '700' },
-  heading: { fontSize: 17, lineHeight: 26, fontWeight: '500' },
+  heading: { fontSize: 17, lineHeight: 26, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 23, fontWeight: '400' },
   label: { fontSize: 15, lineHeight: 23, fontWeight: '500' },
   caption: { fontSize: 13, lineHeight: 20, fontWeight: '400' },

@@ -46,8 +46,8 @@ export const documentStrings = defineStrings({
   },
   hi: {
     title: 'दस्तावेज़',
-    'name.ID_PROOF': 'पहचान का सबूत',
-    'name.ADDRESS_PROOF': 'पते का सबूत',
+    'name.ID_PROOF': 'पहचान का प्रमाण',
+    'name.ADDRESS_PROOF': 'पते का प्रमाण',
     'name.PAN': 'पैन कार्ड',
     'name.PHOTO': 'आपकी फ़ोटो',
     'papers.ID_PROOF':
@@ -60,8 +60,8 @@ export const documentStrings = defineStrings({
     'purpose.ADDRESS_PROOF': 'यही पता कार की RC पर लिखा जाएगा।',
     'purpose.PAN': 'टैक्स नियमों के तहत कार के बिल के लिए ज़रूरी है।',
     'purpose.PHOTO': 'रजिस्ट्रेशन फ़ॉर्म पर लगेगी।',
-    'add.ID_PROOF': 'पहचान का सबूत जोड़ें',
-    'add.ADDRESS_PROOF': 'पते का सबूत जोड़ें',
+    'add.ID_PROOF': 'पहचान का प्रमाण जोड़ें',
+    'add.ADDRESS_PROOF': 'पते का प्रमाण जोड़ें',
     'add.PAN': 'पैन कार्ड जोड़ें',
     'add.PHOTO': 'अपनी फ़ोटो जोड़ें',
     'status.MISSING': 'बाकी है',
