@@ -1,5 +1,6 @@
 import { useStrings } from '../../i18n/use-strings';
 import { useServices } from '../../ports/services';
+import { Deferred } from '../../ui/deferred';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -28,11 +29,13 @@ export function ProfileScreen() {
           </>
         )}
       </QueryContent>
-      <PrivacySection />
-      <SignOutButton />
-      <Text variant="caption" color="muted" align="center">
-        {t('version', { version: device.appVersion })}
-      </Text>
+      <Deferred>
+        <PrivacySection />
+        <SignOutButton />
+        <Text variant="caption" color="muted" align="center">
+          {t('version', { version: device.appVersion })}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useStrings } from '../../i18n/use-strings';
 import { CarSummary } from '../../ui/car/car-summary';
+import { Deferred } from '../../ui/deferred';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { useBooking } from '../bookings/queries';
@@ -26,8 +27,10 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ id: string }>
             <NextStep booking={booking} />
             <NextAction booking={booking} />
             <BookingLinks booking={booking} />
-            <ProgressSection booking={booking} />
-            <DetailsSection booking={booking} />
+            <Deferred>
+              <ProgressSection booking={booking} />
+              <DetailsSection booking={booking} />
+            </Deferred>
           </>
         )}
       </QueryContent>

@@ -4,6 +4,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useStrings } from '../../i18n/use-strings';
 import { CarSummary } from '../../ui/car/car-summary';
 import { Card } from '../../ui/card';
+import { Deferred } from '../../ui/deferred';
 import { DetailRow } from '../../ui/detail-row';
 import { getVisibleData, QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
@@ -61,8 +62,10 @@ export function VehicleDetailScreen({ route }: StaticScreenProps<{ id: string }>
             />
             <UpcomingServiceSection vehicle={vehicle} />
             <WarrantySection vehicle={vehicle} />
-            <ServiceHistorySection vehicle={vehicle} />
-            <DetailsSection vehicle={vehicle} />
+            <Deferred>
+              <ServiceHistorySection vehicle={vehicle} />
+              <DetailsSection vehicle={vehicle} />
+            </Deferred>
           </>
         )}
       </QueryContent>
