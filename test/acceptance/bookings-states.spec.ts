@@ -74,6 +74,7 @@ describeInBothLanguages((language) => {
     });
     await phone.signIn(customer);
     await expect(phone.getText(t('stage.IN_TRANSIT'))).toBeVisible();
+    await expect(phone.getButton(t('link'))).toBeVisible();
     await phone.auditScreen('home-booking');
 
     await phone.getButton(/Thar Copper/).click();
