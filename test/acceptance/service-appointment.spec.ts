@@ -80,6 +80,7 @@ test('waiting for a full day ends in a push that opens booking on that day', asy
 
   await expect(dayChoice).toBeChecked();
   await expect(dayChoice).toBeInViewport();
+  await phone.auditScreen('service-waiting-list-entry');
   await getTimeChoice(phone, slot).click();
   await phone.getButton('Confirm').click();
   await expect(phone.getText('Requested')).toBeVisible();

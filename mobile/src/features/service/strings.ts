@@ -21,7 +21,7 @@ export const serviceStrings = defineStrings({
     'due.LATER': 'Next periodic service',
     'due.SOON': 'Service is due soon',
     'due.OVERDUE': 'Service is due now',
-    dueByDate: '{{date}} or {{distance}}, whichever comes first',
+    dueByDate: '{{date}} or {{distance}}, whichever is first',
     dueByDistance: 'At {{distance}}, around {{date}}',
     history: 'Service history',
     fullHistory: 'See all visits',

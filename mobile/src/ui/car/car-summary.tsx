@@ -16,7 +16,7 @@ interface CarSummaryProps {
 export function CarSummary({ car, badge, titleVariant = 'title' }: CarSummaryProps) {
   return (
     <Stack gap="md">
-      <Stack>
+      <Stack gap="xs">
         <Row wrap justify="space-between" style={{ columnGap: spacing.md }}>
           <Text variant={titleVariant}>{car.model}</Text>
           <Stack style={{ maxWidth: '100%' }}>{badge}</Stack>
