@@ -1,15 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { useColors } from './theme';
 
 /** Applies our tokens to react-native-paper's components and to the status bar. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const colors = useColors();
   const isDark = useColorScheme() === 'dark';
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  // Paper's Babel plugin has no mapping for `MD3DarkTheme`: importing it bundles every component.
   const paperColors = {
-    ...baseTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     background: colors.background,
@@ -17,6 +17,8 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     surfaceVariant: colors.mutedTint,
     onSurface: colors.text,
     onSurfaceVariant: colors.muted,
+    surfaceDisabled: colors.mutedTint,
+    onSurfaceDisabled: colors.muted,
     outline: colors.outline,
     outlineVariant: colors.border,
     error: colors.error,
@@ -24,7 +26,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   };
 
   return (
-    <PaperProvider theme={{ ...baseTheme, colors: paperColors }}>
+    <PaperProvider theme={{ ...DefaultTheme, dark: isDark, colors: paperColors }}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </PaperProvider>
