@@ -17,7 +17,7 @@ import { createLogger } from './logger';
 import type { Services } from './services';
 import { getDirectDatabaseUrl, type Settings } from './settings';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Undefined unless METRICS_PORT is set. */
   metricsUrl: string | undefined;

@@ -1,11 +1,10 @@
-import { Type, type Static } from '@sinclair/typebox';
+import { Type } from '@sinclair/typebox';
 import type { Endpoints } from '../http/endpoint';
 
 const AppConfig = Type.Object({
   helpline: Type.String(),
   minimumAppVersion: Type.String(),
 });
-export type AppConfig = Static<typeof AppConfig>;
 
 export const appConfigContract = {
   'GET /app-config': {

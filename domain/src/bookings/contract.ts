@@ -38,7 +38,6 @@ const DeliveryUpdate = Type.Object({
   note: Type.String(),
   at: Timestamp,
 });
-export type DeliveryUpdate = Static<typeof DeliveryUpdate>;
 
 const EtaChange = Type.Object({
   etaDate: Nullable(CalendarDate),

@@ -19,7 +19,6 @@ const DocumentView = Type.Object({
   staffName: Type.String(),
   viewedAt: Timestamp,
 });
-export type DocumentView = Static<typeof DocumentView>;
 
 const DocumentParams = Type.Object({ id: Id, type: StringEnum(DOCUMENT_TYPES) });
 

@@ -4,7 +4,7 @@ export const DOCUMENT_TYPES = ['ID_PROOF', 'ADDRESS_PROOF', 'PAN', 'PHOTO'] as c
 export const DOCUMENT_STATUSES = ['MISSING', 'UPLOADED', 'APPROVED', 'REJECTED'] as const;
 
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
-export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
+type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
 /** The error code that refuses an upload, or undefined when one is allowed. */
 export function findUploadRefusal(stage: BookingStage, status: DocumentStatus) {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../values/duration';
 import type { RoadsideRequest } from './contract';
 import { isLiveStatus } from './requests';
 
-export interface Eta {
+interface Eta {
   state: 'upcoming' | 'due' | 'late';
   minutesLeft: number;
   arrivesAt: Date;

@@ -1,8 +1,8 @@
 import { normalizeTypedText } from './typed-text';
 
-export type WholeNumberError = 'EMPTY' | 'NOT_WHOLE' | 'NOT_A_NUMBER';
+type WholeNumberError = 'EMPTY' | 'NOT_WHOLE' | 'NOT_A_NUMBER';
 
-export type WholeNumberResult = { value: number } | { error: WholeNumberError };
+type WholeNumberResult = { value: number } | { error: WholeNumberError };
 
 // Ungrouped, or grouped the Indian or the international way. `12,5` could be a decimal.
 const WHOLE_NUMBER = /^(\d+|\d{1,3}([, ]\d{2,3})*[, ]\d{3})$/;

@@ -15,7 +15,7 @@ export const NO_OFFER_REASONS = [
   'VEHICLE_TOO_OLD',
   'NO_PLANS',
 ] as const;
-export type NoOfferReason = (typeof NO_OFFER_REASONS)[number];
+type NoOfferReason = (typeof NO_OFFER_REASONS)[number];
 
 interface EligibilityFacts extends StandardTerms {
   odometerKm: number;

@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 
 type StripPluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
 
 /** Takes the keys from `en`, so that a key missing from `hi` does not compile. */
 export function defineStrings<Key extends string>(tables: {

@@ -13,7 +13,7 @@ const strings = defineStrings({
   hi: { complete: 'पूरा हुआ', current: 'अभी यहाँ', upcoming: 'अभी बाकी', cancelled: 'रुक गया' },
 });
 
-export interface TimelineItem {
+interface TimelineItem {
   title: string;
   caption?: string;
   state: 'complete' | 'current' | 'upcoming' | 'cancelled';

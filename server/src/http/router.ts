@@ -27,7 +27,7 @@ export interface FileResponse {
   content: Buffer;
 }
 
-export type RouteResponse<Name extends RouteName> = Contract[Name] extends { produces: string }
+type RouteResponse<Name extends RouteName> = Contract[Name] extends { produces: string }
   ? FileResponse
   : Contract[Name] extends { response: unknown }
     ? ResponseOf<Name>

@@ -30,7 +30,7 @@ interface SessionState {
   endReason: 'expired' | 'accountDeleted' | undefined;
 }
 
-export type SessionManager = Awaited<ReturnType<typeof loadSessionManager>>;
+type SessionManager = Awaited<ReturnType<typeof loadSessionManager>>;
 
 /** Restores the stored session, if any, without a request. */
 export async function loadSessionManager(services: AppServices, environment: ApiEnvironment) {

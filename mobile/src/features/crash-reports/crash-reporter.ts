@@ -11,7 +11,7 @@ import { createRequiredContext } from '../../lib/create-required-context';
 import type { AppServices } from '../../ports/services';
 import { loadReportQueue } from './report-queue';
 
-export type CrashReporter = Awaited<ReturnType<typeof loadCrashReporter>>;
+type CrashReporter = Awaited<ReturnType<typeof loadCrashReporter>>;
 
 export async function loadCrashReporter(
   { files, device }: Pick<AppServices, 'files' | 'device'>,

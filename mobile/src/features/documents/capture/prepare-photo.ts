@@ -23,7 +23,7 @@ const PNG_ENCODINGS: Encoding[] = [
   ...JPEG_ENCODINGS,
 ];
 
-export interface Framing {
+interface Framing {
   /** Clockwise, from 0 to 3. */
   quarterTurns: number;
   /** A region of the turned photo. */
