@@ -204,6 +204,20 @@ describe('requesting a code', () => {
     expect([failed.status, (await requestCode(phone)).status]).toEqual([503, 200]);
   });
 
+  test('a failed SMS does not count toward the overall cap', async () => {
+    await backend.admin.query('DELETE FROM rate_limit_counters');
+    const cappedServer = await backend.startAnotherServer({ CODES_PER_HOUR: '1' });
+    const client = createApiClient(cappedServer.url);
+    backend.sms.isDown = true;
+    await client.post('/auth/code', { phone: generatePhone() });
+    backend.sms.isDown = false;
+
+    const { status } = await client.post('/auth/code', { phone: generatePhone() });
+    await cappedServer.stop();
+
+    expect(status).toBe(200);
+  });
+
   test('the reply does not reveal whether the number is known', async () => {
     const customer = await signInCustomer(backend);
     backend.clock.advanceBy(MINUTE_MS);

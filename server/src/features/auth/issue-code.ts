@@ -7,7 +7,7 @@ import { runTransaction, type Queryable } from '../../db/database';
 import { lockKey } from '../../db/lock';
 import { getOnlyRow } from '../../db/rows';
 import { ApiError } from '../../http/api-error';
-import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rate-limit';
 import { hashCode } from './hash-code';
 import { oneTimeCodes } from './tables';
 
@@ -60,6 +60,7 @@ export async function issueCode(
   } catch (error) {
     logger.error({ err: error }, 'one-time code not sent');
     await db.delete(oneTimeCodes).where(eq(oneTimeCodes.id, id));
+    for (const limit of sharedLimits) await refundRateLimit(db, limit);
     throw new ApiError('CODE_NOT_SENT');
   }
 }
