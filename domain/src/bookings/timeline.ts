@@ -14,17 +14,23 @@ export function buildTimeline(
   booking: Progress,
   areDocumentsApproved: boolean,
 ): (Step & { stage: BookingStage })[] {
+  const findTime = (stage: BookingStage) =>
+    booking.stageHistory.find((entry) => entry.stage === stage)?.at;
+
   if (booking.stage === 'CANCELLED') {
-    return booking.stageHistory.map(({ stage, at }) => ({
-      stage,
-      state: stage === 'CANCELLED' ? 'cancelled' : 'complete',
-      at,
-    }));
+    return [
+      ...ORDER_STAGES.filter(findTime).map((stage) => ({
+        stage,
+        state: 'complete' as const,
+        at: findTime(stage),
+      })),
+      { stage: 'CANCELLED', state: 'cancelled', at: findTime('CANCELLED') },
+    ];
   }
 
   const currentIndex = ORDER_STAGES.indexOf(booking.stage);
   return ORDER_STAGES.map((stage, index) => {
-    const at = booking.stageHistory.find((entry) => entry.stage === stage)?.at;
+    const at = findTime(stage);
     const isComplete =
       index < currentIndex ||
       booking.stage === 'DELIVERED' ||

@@ -24,6 +24,10 @@ export function getStartOfIndiaDay(date: IsoDate): Date {
   return new Date(`${date}T00:00:00${INDIA_OFFSET}`);
 }
 
+export function isStartOfIndiaDay(instant: Instant): boolean {
+  return (new Date(instant).getTime() + INDIA_OFFSET_MS) % DAY_MS === 0;
+}
+
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
   return toIndiaDate(getStartOfIndiaDay(date).getTime() + dayCount * DAY_MS);
 }

@@ -46,3 +46,9 @@ test('every step of a delivered booking is complete', () => {
 test('a cancelled booking ends at the cancellation', () => {
   expect(listStates(['BOOKED', 'CANCELLED'])).toEqual(['complete', 'cancelled']);
 });
+
+test('a booking imported as cancelled ends at an undated cancellation', () => {
+  const booking = { ...buildBooking(['BOOKED']), stage: 'CANCELLED' };
+
+  expect(buildTimeline(booking, false).at(-1)).toEqual({ stage: 'CANCELLED', state: 'cancelled' });
+});

@@ -3,6 +3,7 @@ import {
   addDaysToDate,
   addMonthsToDate,
   countDaysBetween,
+  isStartOfIndiaDay,
   toIndiaDate,
 } from '@vos/domain/values/india-time';
 import fc from 'fast-check';
@@ -17,6 +18,13 @@ test('the day changes at 18:30 UTC', () => {
   expect(['2027-01-31T18:29:59Z', '2027-01-31T18:30:00Z'].map(toIndiaDate)).toEqual([
     '2027-01-31',
     '2027-02-01',
+  ]);
+});
+
+test("midnight is India's, not UTC's", () => {
+  expect(['2027-01-31T18:30:00Z', '2027-02-01T00:00:00Z'].map(isStartOfIndiaDay)).toEqual([
+    true,
+    false,
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BookingDetail } from '@vos/domain/booking-detail/contract';
 import { buildTimeline } from '@vos/domain/bookings/timeline';
+import { isStartOfIndiaDay } from '@vos/domain/values/india-time';
 import { formatPaise } from '@vos/domain/values/money';
 import FileText from 'lucide-react-native/icons/file-text';
 import Truck from 'lucide-react-native/icons/truck';
@@ -54,7 +55,8 @@ export function ProgressSection({ booking }: { booking: BookingDetail }) {
   const items = buildTimeline(booking, useDocumentProgress(booking).isComplete).map(
     ({ stage, state, at }) => ({
       title: translateBooking(`stage.${stage}`),
-      caption: at && formatInstant(at),
+      // An import gives only the day of booking, which is stored as its midnight.
+      caption: at && formatInstant(at, isStartOfIndiaDay(at) ? 'date' : 'dateTime'),
       state,
     }),
   );

@@ -19,6 +19,8 @@ export function DeliveryDate({ booking: { stage, stageHistory, etaDate } }: { bo
   const { formatInstant } = useFormatters();
   const formatEstimate = useFormatEstimate();
   const finalEntry = stageHistory.find((entry) => FINAL_STAGES.includes(entry.stage));
+  // An imported booking has no time for its final stage.
+  if (FINAL_STAGES.includes(stage) && !finalEntry) return <StageChip stage={stage} />;
 
   return (
     <Stack gap="xs">
