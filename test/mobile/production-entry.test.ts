@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native/pure';
+import { Platform } from 'react-native';
 import { nativeNetwork, PUSH_TOKEN } from '../fakes/native/http';
 import { createPickerResult, ExponentImagePicker } from '../fakes/native/images';
 import { PHONE_POSITION } from '../fakes/native/install-native-modules';
@@ -200,4 +201,12 @@ test.each([
   for (const name of buttons) await pressControl(name, /button|tab/);
 
   expect(await screen.findByText(expectedText)).toBeTruthy();
+});
+
+test('a build without a Google Maps key has a map only on iOS', () => {
+  const adapters = jest.requireActual('../../mobile/src/adapters/create-phone-services');
+
+  const { MapView } = adapters.createPhoneServices(backend.url);
+
+  expect(MapView !== undefined).toBe(Platform.OS === 'ios');
 });
