@@ -20,7 +20,6 @@ describeInBothLanguages((language) => {
     const banner = page.getByRole('region', { name: t('banner') });
     await uploadDocument(customer, booking);
     await Promise.all([waitForLiveChannel(page), phone.signIn(customer)]);
-    // After the launch, because TZDate cannot extend the clock's replacement for Date.
     await page.clock.install();
     await phone.getButton(t('inbox')).click();
     await expect(phone.getText(t('emptyTitle'))).toBeVisible();
