@@ -12,12 +12,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/session',
   'POST /crash-reports',
 ];
-const ROUTES_OUTSIDE_CONTRACT = [
-  'GET /openapi.json',
-  'GET /live',
-  'GET /health/live',
-  'GET /health/ready',
-];
+const ROUTES_OUTSIDE_CONTRACT = ['GET /openapi.json', 'GET /health/live', 'GET /health/ready'];
 
 const routesByServer = new Map();
 function recordRoutes({ fastify }) {
