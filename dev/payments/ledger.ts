@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@vos/domain/values/duration';
 import type { Payment } from '@vos/domain/warranty/settlement';
 import { randomBytes } from 'node:crypto';
-import { clearTimeout, setTimeout } from 'node:timers';
 
 // Longer than the app polls, so that "Payment status pending" can be seen.
 const LATE_CAPTURE_DELAY_MS = 90 * SECOND_MS;

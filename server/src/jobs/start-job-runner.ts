@@ -7,7 +7,6 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import { EventEmitter } from 'node:events';
-import { clearInterval, setInterval } from 'node:timers';
 import type pg from 'pg';
 import type { Context } from '../context';
 import { createPool } from '../db/database';

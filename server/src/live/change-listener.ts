@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@vos/domain/values/duration';
-import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { getConnectionConfig } from '../db/database';

@@ -1,7 +1,6 @@
 import { LIVE_PATH, PING_INTERVAL_MS, UNAUTHENTICATED_CLOSE_CODE } from '@vos/domain/live/messages';
 import { SECOND_MS } from '@vos/domain/values/duration';
 import type { FastifyInstance } from 'fastify';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { ApiError } from '../http/api-error';
 import type { Session } from '../http/authenticator';
