@@ -20,11 +20,13 @@ const en = {
   odometer: 'Declared odometer',
   price: 'Price paid',
   terms:
-    'The cover lasts through its last day or until the odometer reaches the limit, whichever comes first. It stays with the vehicle if the vehicle is sold. To make a claim, show this certificate at any of our service centres.',
+    'The cover lasts through its last day or until the odometer reaches the limit, whichever comes first. ' +
+    'It stays with the vehicle if the vehicle is sold. To make a claim, show this certificate at any of our service centres.',
   formatKilometres: (distance: string) => `${distance} km`,
   formatYears: (years: number) => (years === 1 ? '1 year' : `${years} years`),
   formatMail: (model: string, startsOn: string, endsOn: string) =>
-    `The extended warranty of your ${model} is active. It covers the car from ${startsOn} to ${endsOn}.\n\nYour certificate is attached. You can also open it in the app at any time.\n\n${maker.name.en}`,
+    `The extended warranty of your ${model} is active. It covers the car from ${startsOn} to ${endsOn}.\n\n` +
+    `Your certificate is attached. You can also open it in the app at any time.\n\n${maker.name.en}`,
 };
 
 export const CERTIFICATE_STRINGS: Localized<typeof en> = {
