@@ -1,6 +1,21 @@
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Mounts `children` after the first paint. For the sections below the fold of a long screen. */
+/** False until a frame has been drawn. A `useDeferredValue` render can run before that frame. */
+export function useHasPainted(): boolean {
+  const [hasPainted, setHasPainted] = useState(false);
+
+  useEffect(() => {
+    // The first callback precedes the next frame, and the second follows it.
+    let requestId = requestAnimationFrame(() => {
+      requestId = requestAnimationFrame(() => setHasPainted(true));
+    });
+    return () => cancelAnimationFrame(requestId);
+  }, []);
+
+  return hasPainted;
+}
+
+/** Mounts `children` after the first paint. For the lower sections of a screen. */
 export function Deferred({ children }: PropsWithChildren) {
-  return useDeferredValue(true, false) ? children : null;
+  return useHasPainted() ? children : null;
 }

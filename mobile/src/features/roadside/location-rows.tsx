@@ -5,9 +5,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useLanguage, useStrings } from '../../i18n/use-strings';
+import { useHasPainted } from '../../ui/deferred';
 import { ListRow } from '../../ui/list-row';
 import {
   getDraftLocation,
@@ -29,7 +30,7 @@ function usePositionName({ lat, lng }: Position): string {
   const language = useLanguage();
   const { formatKilometres } = useFormatters();
   // The first lookup parses the list of places, so it runs after the first paint.
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useHasPainted();
   const nearest = useMemo(
     () => (isPainted ? findNearestPlace({ lat, lng }) : undefined),
     [isPainted, lat, lng],

@@ -5,6 +5,7 @@ import { ignoreError } from '../../lib/ignore-error';
 import { useServices } from '../../ports/services';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Deferred } from '../../ui/deferred';
 import { Row } from '../../ui/layout';
 import { IssuePicker } from './issue-picker';
 import { LandmarkField } from './landmark-field';
@@ -69,7 +70,7 @@ export function RequestForm({ flow, vehicles, scrollTo }: RequestFormProps) {
         selectedIssue={context.issue}
         onSelect={(issue) => flow.send({ type: 'selectIssue', issue })}
       />
-      {isLandmarkOptional && landmarkField}
+      {isLandmarkOptional && <Deferred>{landmarkField}</Deferred>}
     </>
   );
 }

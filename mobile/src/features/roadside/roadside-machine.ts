@@ -20,7 +20,7 @@ const RETRY_DELAY_MS = 3 * SECOND_MS;
 const FIX_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 const RETRY_WINDOW_MS = 30 * MINUTE_MS;
 
-interface Input {
+interface Input extends Pick<RequestDraft, 'vehicleId'> {
   locator: Locator;
   /** Shared by every attempt, so that a lost response cannot result in a second request. */
   idempotencyKey: string;

@@ -19,6 +19,7 @@ export function useRoadsideFlow(defaultVehicle: Vehicle | undefined): RoadsideFl
   const [idempotencyKey] = useState(() => device.generateUuid());
   const [snapshot, send] = useMachine(roadsideMachine, {
     input: {
+      vehicleId: defaultVehicle?.id,
       locator,
       idempotencyKey,
       sendRequest,
@@ -27,8 +28,10 @@ export function useRoadsideFlow(defaultVehicle: Vehicle | undefined): RoadsideFl
   });
 
   // With nothing cached, the vehicles arrive after the machine has started.
-  const vehicleId = defaultVehicle?.id;
-  useEffect(() => send({ type: 'selectVehicle', vehicleId }), [send, vehicleId]);
+  const lateVehicleId = snapshot.context.vehicleId ? undefined : defaultVehicle?.id;
+  useEffect(() => {
+    if (lateVehicleId) send({ type: 'selectVehicle', vehicleId: lateVehicleId });
+  }, [send, lateVehicleId]);
 
   return { snapshot, send };
 }
