@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from './duration';
 
 /** A calendar day in Asia/Kolkata, as `YYYY-MM-DD`. Such strings sort chronologically. */
@@ -34,7 +36,7 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 
 /** Clamps to the last day of the resulting month. */
 export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
-  return toIndiaDate(addMonths(toIndiaTime(getStartOfIndiaDay(date)), monthCount).getTime());
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
 }
 
 /** Negative when `to` is before `from`. */
