@@ -28,6 +28,7 @@ function registerPageRoutes(desk: FastifyInstance): void {
     const { outputFiles } = await build({
       entryPoints: [getPagePath('main.tsx')],
       bundle: true,
+      jsx: 'automatic',
       minify: true,
       write: false,
     });

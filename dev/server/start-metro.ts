@@ -23,7 +23,7 @@ function spawnExpo(
 ) {
   const metro = spawn(process.execPath, [EXPO_CLI, 'start', ...args], {
     cwd: fileURLToPath(new URL(`../${project}`, import.meta.url)),
-    env: { ...process.env, ...environment },
+    env: { ...process.env, EXPO_NO_TYPESCRIPT_SETUP: '1', ...environment },
     stdio: project === 'phone' ? 'inherit' : ['ignore', 'ignore', 'inherit'],
   });
   process.once('exit', () => metro.kill());
