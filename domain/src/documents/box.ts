@@ -19,6 +19,13 @@ export interface Rectangle extends Size {
   y: number;
 }
 
+/** Never enlarges. */
+export function fitSize({ width, height }: Size, maxSide: number): Size {
+  const scale = Math.min(maxSide / Math.max(width, height), 1);
+  const scaleSide = (side: number) => Math.max(Math.round(side * scale), 1);
+  return { width: scaleSide(width), height: scaleSide(height) };
+}
+
 /** The smallest rectangle of whole `gridSize` cells that contains `box`, clipped to the image. */
 export function toPixelRectangle(box: Box, { width, height }: Size, gridSize = 1): Rectangle {
   const roundDown = (edge: number, length: number) =>

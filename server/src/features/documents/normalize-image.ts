@@ -1,11 +1,12 @@
-import { toPixelRectangle, type Box } from '@vos/domain/documents/box';
+import { fitSize, toPixelRectangle, type Box, type Size } from '@vos/domain/documents/box';
 import {
   MAX_IMAGE_BYTES,
   MAX_IMAGE_SIDE,
   MAX_UPLOAD_PIXELS,
 } from '@vos/domain/documents/image-limits';
+import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import sharp, { type Metadata, type OutputInfo, type Sharp } from 'sharp';
+import sharp, { type Metadata, type OverlayOptions, type Sharp } from 'sharp';
 import { ApiError } from '../../http/api-error';
 
 const FILE_SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
@@ -14,14 +15,9 @@ const PNG_GAMMA_OF_SRGB = 45_455;
 const JPEG_QUALITIES = [82, 65, 45, 25, 10];
 const JPEG_BLOCK_SIZE = 8;
 
-// sharp shares libuv's four threads with file and DNS calls, which must not wait behind images.
-const MAX_CONCURRENT_IMAGES = 2;
+// An image keeps a core busy, and one of the four libuv threads that file and DNS calls need too.
+const MAX_CONCURRENT_IMAGES = availableParallelism() > 4 ? 2 : 1;
 const MAX_WAITING_IMAGES = 64;
-
-interface Bitmap {
-  data: Buffer;
-  info: OutputInfo;
-}
 
 /** Converts an upload to an upright sRGB JPEG without metadata, in which `boxes` are black. */
 export type ImageNormalizer = (upload: Buffer | undefined, boxes: Box[]) => Promise<Buffer>;
@@ -52,32 +48,37 @@ function correctPngGamma(image: Sharp, png: Buffer): void {
   if (correction > 1.01 && correction <= 3) image.gamma(1, correction);
 }
 
-function decodeImage(upload: Buffer, { format, hasProfile }: Metadata): Promise<Bitmap> {
+/** Covers whole JPEG blocks, since a partly black block would not stay black when compressed. */
+function createBlackOverlay(box: Box, imageSize: Size): OverlayOptions {
+  const { x, y, width, height } = toPixelRectangle(box, imageSize, JPEG_BLOCK_SIZE);
+  return {
+    input: { create: { width, height, channels: 3, background: 'black' } },
+    left: x,
+    top: y,
+  };
+}
+
+/** The pixels stay in libvips: as buffers, they would cause a full garbage collection every few images. */
+function buildPipeline(upload: Buffer, header: Metadata, boxes: Box[]): Sharp {
+  const size = fitSize(header.autoOrient, MAX_IMAGE_SIDE);
   // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
   const image = sharp(upload, { failOn: 'error', autoOrient: true })
-    .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize({ ...size, fit: 'fill' })
     .flatten({ background: 'white' })
+    .composite(boxes.map((box) => createBlackOverlay(box, size)))
     .toColourspace('srgb');
   // Without this, sharp leaves a 16-bit image that has a profile in Display P3.
-  if (hasProfile) image.withIccProfile('srgb', { attach: false });
-  else if (format === 'png') correctPngGamma(image, upload);
-  return image.raw().toBuffer({ resolveWithObject: true }).catch(refuseCorruptImage);
+  if (header.hasProfile) image.withIccProfile('srgb', { attach: false });
+  else if (header.format === 'png') correctPngGamma(image, upload);
+  return image;
 }
 
-/** Fills whole JPEG blocks, since a partly black block would not stay black when compressed. */
-function fillBox({ data, info }: Bitmap, box: Box): void {
-  const { x, y, width, height } = toPixelRectangle(box, info, JPEG_BLOCK_SIZE);
-  for (let row = y; row < y + height; row += 1) {
-    const offset = (row * info.width + x) * info.channels;
-    data.fill(0, offset, offset + width * info.channels);
-  }
-}
-
-async function encodeJpeg({ data, info: { width, height, channels } }: Bitmap): Promise<Buffer> {
+async function encodeJpeg(image: Sharp): Promise<Buffer> {
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await sharp(data, { raw: { width, height, channels } })
+    const jpeg = await image
       .jpeg({ quality, chromaSubsampling: '4:4:4' })
-      .toBuffer();
+      .toBuffer()
+      .catch(refuseCorruptImage);
     if (jpeg.length <= MAX_IMAGE_BYTES) return jpeg;
   }
   throw new ApiError('BODY_TOO_LARGE');
@@ -95,10 +96,6 @@ export function createImageNormalizer(): ImageNormalizer {
     if (limitConcurrency.pendingCount >= MAX_WAITING_IMAGES)
       throw new ApiError('SERVICE_UNAVAILABLE');
 
-    return limitConcurrency(async () => {
-      const bitmap = await decodeImage(upload, header);
-      for (const box of boxes) fillBox(bitmap, box);
-      return encodeJpeg(bitmap);
-    });
+    return limitConcurrency(() => encodeJpeg(buildPipeline(upload, header, boxes)));
   };
 }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { fitSize } from '@vos/domain/documents/box';
 import {
   QUALITY_SAMPLE_JPEG_QUALITY,
   QUALITY_SAMPLE_SIDE,
@@ -7,7 +8,6 @@ import type { DocumentType } from '@vos/domain/documents/requirements';
 import type { LocalImage } from '../../../ports/image-editor';
 import { useServices } from '../../../ports/services';
 import { checkPhotoSample } from './check-photo-sample';
-import { fitSize } from './prepare-photo';
 
 // A temporary file never changes, and its results must not outlive its screen.
 const TEMPORARY_FILE_OPTIONS = {

@@ -1,4 +1,4 @@
-import { toPixelRectangle, type Box, type Size } from '@vos/domain/documents/box';
+import { fitSize, toPixelRectangle, type Box, type Size } from '@vos/domain/documents/box';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE } from '@vos/domain/documents/image-limits';
 import type { CapturedPhoto } from '../../../ports/camera';
 import type { ImageEdit, ImageEditor, LocalImage } from '../../../ports/image-editor';
@@ -28,13 +28,6 @@ interface Framing {
   quarterTurns: number;
   /** A region of the turned photo. */
   crop: Box;
-}
-
-/** Never enlarges. */
-export function fitSize({ width, height }: Size, maxSide: number): Size {
-  const scale = Math.min(maxSide / Math.max(width, height), 1);
-  const scaleSide = (side: number) => Math.max(Math.round(side * scale), 1);
-  return { width: scaleSide(width), height: scaleSide(height) };
 }
 
 /** Crops, turns and compresses `photo`. Its full-size bitmap is decoded once. */
