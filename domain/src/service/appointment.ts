@@ -31,7 +31,7 @@ export function getChangeDeadline(slotStart: Instant): Date {
 }
 
 /** Why the customer may not reschedule or cancel at `now`, or undefined if they may. */
-export function getChangeRefusal(
+export function findChangeRefusal(
   { status, slotStart }: { status: AppointmentStatus; slotStart: Instant },
   now: Instant,
 ): 'APPOINTMENT_CLOSED' | 'CHANGE_DEADLINE_PASSED' | undefined {

@@ -2,7 +2,7 @@ export const MAX_ODOMETER_KM = 999_999;
 
 const MAX_UNQUESTIONED_INCREASE_KM = 20_000;
 
-export function getOdometerError(
+export function findOdometerError(
   readingKm: number,
   storedKm: number,
 ): 'TOO_LOW' | 'TOO_HIGH' | undefined {

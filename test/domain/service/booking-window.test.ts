@@ -1,4 +1,4 @@
-import { getChangeRefusal } from '@vos/domain/service/appointment';
+import { findChangeRefusal } from '@vos/domain/service/appointment';
 import { getBookingWindow, isInWindow, listBookableDays } from '@vos/domain/service/booking-window';
 import { getDueStatus } from '@vos/domain/service/due-status';
 import { DAY_MS } from '@vos/domain/values/duration';
@@ -37,7 +37,7 @@ test.each([
 ])('changing a %s appointment for 10:00 at %s is refused with %s', (status, time, expected) => {
   const appointment = { status, slotStart: '2027-02-10T10:00:00+05:30' };
 
-  expect(getChangeRefusal(appointment, `2027-02-10T${time}+05:30`)).toBe(expected);
+  expect(findChangeRefusal(appointment, `2027-02-10T${time}+05:30`)).toBe(expected);
 });
 
 test.each([

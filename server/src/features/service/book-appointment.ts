@@ -1,6 +1,6 @@
 import { getBookingWindow, isInWindow } from '@vos/domain/service/booking-window';
 import type { Appointment } from '@vos/domain/service/schemas';
-import { getOdometerError } from '@vos/domain/vehicles/odometer';
+import { findOdometerError } from '@vos/domain/vehicles/odometer';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -49,7 +49,7 @@ async function explainRefusal(
   if (!vehicle) return new ApiError('NOT_FOUND');
   if (vehicle.appointmentId)
     return new ApiError('APPOINTMENT_EXISTS', { existingId: vehicle.appointmentId });
-  if (getOdometerError(body.odometerKm, vehicle.odometerKm))
+  if (findOdometerError(body.odometerKm, vehicle.odometerKm))
     return new ApiError('ODOMETER_BELOW_RECORD');
   if (!isInWindow(body.slotStart, getBookingWindow(now)))
     return new ApiError('OUTSIDE_BOOKING_WINDOW');

@@ -1,4 +1,4 @@
-import { getChangeRefusal } from '@vos/domain/service/appointment';
+import { findChangeRefusal } from '@vos/domain/service/appointment';
 import type { Appointment } from '@vos/domain/service/schemas';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -23,7 +23,7 @@ export async function lockOwnAppointment(
 }
 
 export function requireChangeAllowed(appointment: AppointmentRow, now: Date): void {
-  const refusal = getChangeRefusal(appointment, now);
+  const refusal = findChangeRefusal(appointment, now);
   if (refusal) throw new ApiError(refusal);
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getChangeDeadline, getChangeRefusal } from '@vos/domain/service/appointment';
+import { getChangeDeadline, findChangeRefusal } from '@vos/domain/service/appointment';
 import { serviceErrors } from '@vos/domain/service/errors';
 import type { Appointment } from '@vos/domain/service/schemas';
 import { SECOND_MS } from '@vos/domain/values/duration';
@@ -44,7 +44,7 @@ export function ChangeSection({ appointment }: { appointment: Appointment }) {
   const { formatInstant } = useFormatters();
   const navigation = useNavigation();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const refusal = getChangeRefusal(appointment, useServerTime(SECOND_MS));
+  const refusal = findChangeRefusal(appointment, useServerTime(SECOND_MS));
   const deadline = formatInstant(getChangeDeadline(appointment.slotStart), 'weekdayDateTime');
 
   return (

@@ -1,7 +1,7 @@
 import type { Language } from '@vos/domain/values/language';
 import { MAX_NOTES_LENGTH } from '@vos/domain/values/limits';
 import { formatWholeNumber, parseKilometres } from '@vos/domain/values/whole-number';
-import { getOdometerError, MAX_ODOMETER_KM } from '@vos/domain/vehicles/odometer';
+import { findOdometerError, MAX_ODOMETER_KM } from '@vos/domain/vehicles/odometer';
 import { object, string } from 'yup';
 import { wizardStrings } from './strings';
 
@@ -13,7 +13,7 @@ export function buildOdometerSchema(storedKm: number, language: Language) {
       .test((text, { createError }) => {
         const reading = parseKilometres(text);
         const error =
-          'error' in reading ? reading.error : getOdometerError(reading.value, storedKm);
+          'error' in reading ? reading.error : findOdometerError(reading.value, storedKm);
         return (
           !error || createError({ message: wizardStrings[language](`odometer.${error}`, limits) })
         );
