@@ -1,17 +1,25 @@
-import { DAY_MS } from '../values/duration';
+import { DAY_MS, MINUTE_MS } from '../values/duration';
 import { toIndiaDate, type Instant, type IsoDate } from '../values/india-time';
 import { BOOKING_WINDOW_DAYS, getBookingWindow, listBookableDays } from './booking-window';
 
-export type SlotTuple = [startMs: number, capacity: number, booked: number];
+/** A centre's slots as parallel arrays, which cost half as much to build and parse as a list of rows. */
+export interface SlotColumns {
+  /** Minutes since the epoch: small integers are the cheapest numbers to parse and to look up. */
+  startMinutes: number[];
+  capacities: number[];
+  bookedCounts: number[];
+}
 
 interface Availability {
   openSlots: { start: string; capacity: number; booked: number }[];
   fullDays: IsoDate[];
 }
 
+type DayStatus = 'OPEN' | 'FULL' | 'CLOSED';
+
 export interface DayAvailability {
   day: IsoDate;
-  status: 'OPEN' | 'FULL' | 'CLOSED';
+  status: DayStatus;
   slotStarts: string[];
 }
 
@@ -19,33 +27,42 @@ const MAX_MEMOIZED_START_COUNT = 50_000;
 const formattedStarts = new Map<number, string>();
 
 /** Memoized: centres share their start times, and `toISOString` would be a quarter of a request. */
-function formatSlotStart(startMs: number): string {
-  const memoized = formattedStarts.get(startMs);
+function formatSlotStart(startMinute: number): string {
+  const memoized = formattedStarts.get(startMinute);
   if (memoized) return memoized;
 
   if (formattedStarts.size >= MAX_MEMOIZED_START_COUNT) formattedStarts.clear();
-  const start = new Date(startMs).toISOString();
-  formattedStarts.set(startMs, start);
+  const start = new Date(Math.round(startMinute * MINUTE_MS)).toISOString();
+  formattedStarts.set(startMinute, start);
   return start;
 }
 
 /** What a customer is offered at `now`: slots with room, and days whose seats are all taken. */
-export function getAvailability(slots: SlotTuple[], now: Instant): Availability {
+export function getAvailability(
+  { startMinutes, capacities, bookedCounts }: SlotColumns,
+  now: Instant,
+): Availability {
   const window = getBookingWindow(now);
   const openSlots: Availability['openSlots'] = [];
-  const hasRoomByDayIndex = new Map<number, boolean>();
+  const dayStatuses = new Array<DayStatus>(BOOKING_WINDOW_DAYS).fill('CLOSED');
 
-  for (const [startMs, capacity, booked] of slots) {
-    const dayIndex = Math.floor((startMs - window.startMs) / DAY_MS);
-    if (capacity === 0 || dayIndex < 0 || dayIndex >= BOOKING_WINDOW_DAYS) continue;
-    const hasRoom = booked < capacity;
-    if (hasRoom) openSlots.push({ start: formatSlotStart(startMs), capacity, booked });
-    if (!hasRoomByDayIndex.get(dayIndex)) hasRoomByDayIndex.set(dayIndex, hasRoom);
-  }
+  startMinutes.forEach((startMinute, index) => {
+    const capacity = capacities[index] ?? 0;
+    const booked = bookedCounts[index] ?? 0;
+    const dayIndex = Math.floor((startMinute * MINUTE_MS - window.startMs) / DAY_MS);
+    if (capacity === 0 || dayIndex < 0 || dayIndex >= BOOKING_WINDOW_DAYS) return;
 
-  const fullDays = [...hasRoomByDayIndex]
-    .filter(([, hasRoom]) => !hasRoom)
-    .map(([dayIndex]) => toIndiaDate(window.startMs + dayIndex * DAY_MS));
+    if (booked < capacity) {
+      openSlots.push({ start: formatSlotStart(startMinute), capacity, booked });
+      dayStatuses[dayIndex] = 'OPEN';
+    } else if (dayStatuses[dayIndex] === 'CLOSED') {
+      dayStatuses[dayIndex] = 'FULL';
+    }
+  });
+
+  const fullDays = [...dayStatuses.keys()]
+    .filter((dayIndex) => dayStatuses[dayIndex] === 'FULL')
+    .map((dayIndex) => toIndiaDate(window.startMs + dayIndex * DAY_MS));
   return { openSlots, fullDays };
 }
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../values/duration';
 import {
   addDaysToDate,
-  getStartOfIndiaDay,
+  floorToIndiaDay,
   toIndiaDate,
   type Instant,
   type IsoDate,
@@ -17,7 +17,7 @@ interface BookingWindow {
 
 /** From tomorrow through the 30th day ahead, in Asia/Kolkata. */
 export function getBookingWindow(now: Instant): BookingWindow {
-  const startMs = getStartOfIndiaDay(toIndiaDate(now)).getTime() + DAY_MS;
+  const startMs = floorToIndiaDay(now) + DAY_MS;
   return { startMs, endMs: startMs + BOOKING_WINDOW_DAYS * DAY_MS };
 }
 

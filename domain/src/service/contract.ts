@@ -128,6 +128,7 @@ export const serviceContract = {
       vehicle: Vehicle,
       centre: ServiceCentre,
       appointment: Nullable(Appointment),
+      slots: CentreSlots,
     }),
   },
   'DELETE /waiting-list-entries/:id': { summary: 'Leave the waiting list', params: IdParams },

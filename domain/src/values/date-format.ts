@@ -3,7 +3,7 @@ import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 import { MINUTE_MS } from './duration';
-import { getStartOfIndiaDay, toIndiaDate, type Instant, type IsoDate } from './india-time';
+import { floorToIndiaDay, toIndiaDate, type Instant, type IsoDate } from './india-time';
 import type { Language } from './language';
 
 const LOCALES = { en: enIN, hi };
@@ -53,7 +53,7 @@ export function formatInstant(
   style: InstantStyle = 'dateTime',
 ): string {
   const date = toIndiaDate(instant);
-  const elapsedMs = new Date(instant).getTime() - getStartOfIndiaDay(date).getTime();
+  const elapsedMs = new Date(instant).getTime() - floorToIndiaDay(instant);
   const time = formatTime(Math.floor(elapsedMs / MINUTE_MS), language);
   if (style === 'time') return time;
   if (style === 'dateTime') return `${formatDate(date, language)}, ${time}`;

@@ -26,8 +26,14 @@ export function getStartOfIndiaDay(date: IsoDate): Date {
   return new Date(`${date}T00:00:00${INDIA_OFFSET}`);
 }
 
+/** The epoch milliseconds at which the day of `instant` began in Asia/Kolkata. */
+export function floorToIndiaDay(instant: Instant): number {
+  const dayCount = Math.floor((new Date(instant).getTime() + INDIA_OFFSET_MS) / DAY_MS);
+  return dayCount * DAY_MS - INDIA_OFFSET_MS;
+}
+
 export function isStartOfIndiaDay(instant: Instant): boolean {
-  return (new Date(instant).getTime() + INDIA_OFFSET_MS) % DAY_MS === 0;
+  return new Date(instant).getTime() === floorToIndiaDay(instant);
 }
 
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {

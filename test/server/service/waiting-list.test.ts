@@ -160,3 +160,12 @@ test('an entry names the appointment that its owner booked meanwhile', async () 
     appointment: { id },
   });
 });
+
+test("an entry carries its centre's slots", async () => {
+  const { waiter, slot, entry } = await createFullDay();
+
+  const { body } = await waiter.get(`/waiting-list-entries/${entry.id}`);
+
+  const slotsResponse = await waiter.get(`/service-centres/${slot.centre_id}/slots`);
+  expect(body.slots).toEqual({ ...slotsResponse.body, fullDays: [getDay(backend, 3)] });
+});

@@ -5,7 +5,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import type { ServiceCentre } from '@vos/domain/service/schemas';
+import type { CentreSlots, ServiceCentre } from '@vos/domain/service/schemas';
 import { DAY_MS, MINUTE_MS } from '@vos/domain/values/duration';
 import type { Position } from '@vos/domain/values/position';
 import { useApi, useConnectionStatus } from '../../api/context';
@@ -50,8 +50,8 @@ export function useAppointment(id: string) {
   return useQuery(getAppointmentQuery(useApi(), id));
 }
 
-export function useSlots(centreId: string) {
-  return useQuery(getSlotsQuery(useApi(), centreId));
+export function useSlots(centreId: string, initialData?: CentreSlots) {
+  return useQuery({ ...getSlotsQuery(useApi(), centreId), initialData });
 }
 
 export function useLiveAppointments() {

@@ -12,9 +12,16 @@ export function WaitingListEntryScreen({ route }: StaticScreenProps<{ id: string
   const query = useWaitingListEntry(route.params.id);
   if (!query.data) return <LoadingScreen title={t('book')} query={query} />;
 
-  const { vehicle, centre, day, appointment } = query.data;
+  const { vehicle, centre, day, appointment, slots } = query.data;
   if (appointment)
-    return <RescheduleForm appointment={appointment} centre={centre} initialDay={day} />;
+    return (
+      <RescheduleForm
+        appointment={appointment}
+        centre={centre}
+        initialDay={day}
+        initialSlots={slots}
+      />
+    );
   return (
     <BookServiceWizard
       start={{ vehicle, centre, day, canChooseVehicle: false }}

@@ -41,11 +41,9 @@ export function createAuthenticator(db: Database): Authenticator {
 
     return async (token, now, placeholders) => {
       const tokenHash = hashSessionToken(token);
-      const [result] = await statement.execute({
-        ...placeholders,
-        tokenHash,
-        now: now.toISOString(),
-      });
+      const [result] = await statement.execute(
+        Object.assign({}, placeholders, { tokenHash, now: now.toISOString() }),
+      );
       if (!result) throw new ApiError('UNAUTHENTICATED');
       if (result.needsRenewal) await renewSession(db, tokenHash, now);
       return result.row;

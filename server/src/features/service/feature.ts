@@ -1,4 +1,3 @@
-import { getAvailability } from '@vos/domain/service/availability';
 import { toPage } from '../../db/json';
 import type { Feature } from '../../feature';
 import { requireFound } from '../../http/api-error';
@@ -13,7 +12,7 @@ import { rescheduleAppointment } from './reschedule-appointment';
 import { selectAppointment, selectAppointmentPage } from './select-appointments';
 import { selectCentrePage } from './select-centres';
 import { selectServiceHistoryPage } from './select-service-history';
-import { selectCentreSlots } from './select-slots';
+import { selectCentreSlots, toCentreSlots } from './select-slots';
 import { selectWaitingListEntry } from './select-waiting-list-entry';
 import { sendAppointmentConfirmation, type ConfirmationJob } from './send-appointment-confirmation';
 
@@ -36,10 +35,7 @@ export const serviceFeature: Feature = {
       ...toPage(rows, request),
       lastUsed,
     }));
-    router.addRead('GET /service-centres/:id/slots', selectCentreSlots, (centre, { now }) => {
-      const { slots, waitingListEntries } = requireFound(centre);
-      return { ...getAvailability(slots, now), waitingListEntries };
-    });
+    router.addRead('GET /service-centres/:id/slots', selectCentreSlots, toCentreSlots);
     router.addRead('GET /vehicles/:id/service-history', selectServiceHistoryPage, (rows, request) =>
       toPage(requireFound(rows), request),
     );
@@ -54,7 +50,10 @@ export const serviceFeature: Feature = {
       cancelAppointment(context, request),
     );
 
-    router.addRead('GET /waiting-list-entries/:id', selectWaitingListEntry, requireFound);
+    router.addRead('GET /waiting-list-entries/:id', selectWaitingListEntry, (row, request) => {
+      const entry = requireFound(row);
+      return { ...entry, slots: toCentreSlots(entry.slots, request) };
+    });
     router.addRoute('POST /waiting-list-entries', (request) => joinWaitingList(context, request));
     router.addRoute('DELETE /waiting-list-entries/:id', (request) =>
       leaveWaitingList(context, request),

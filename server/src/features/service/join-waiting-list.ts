@@ -12,12 +12,12 @@ import type { RouteRequest } from '../../http/router';
 import { lockCustomer } from '../auth/lock-customer';
 import { lockOwnVehicle } from '../vehicles/lock-own-vehicle';
 import { slotHasRoom } from './select-slots';
-import { waitingListEntryFields } from './select-waiting-list-entry';
 import {
   serviceCentres as centres,
   serviceSlots as slots,
   waitingListEntries as entries,
 } from './tables';
+import { waitingListEntryFields } from './waiting-list-entry-fields';
 
 type JoinRequest = RouteRequest<'POST /waiting-list-entries'>;
 

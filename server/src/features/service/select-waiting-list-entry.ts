@@ -4,14 +4,9 @@ import { vehicleFields } from '../vehicles/select-vehicles';
 import { vehicles } from '../vehicles/tables';
 import { selectLiveAppointmentOfVehicle } from './select-appointments';
 import { selectCentre } from './select-centres';
+import { selectCentreSlots } from './select-slots';
 import { waitingListEntries as entries } from './tables';
-
-export const waitingListEntryFields = {
-  id: entries.id,
-  vehicleId: entries.vehicleId,
-  centreId: entries.centreId,
-  day: entries.day,
-};
+import { waitingListEntryFields } from './waiting-list-entry-fields';
 
 export function selectWaitingListEntry(userId: SQLWrapper) {
   return selectOne(
@@ -20,6 +15,7 @@ export function selectWaitingListEntry(userId: SQLWrapper) {
       vehicle: buildJsonObject(vehicleFields),
       centre: selectCentre(entries.centreId),
       appointment: selectLiveAppointmentOfVehicle(userId),
+      slots: selectCentreSlots(userId, entries.centreId),
     }),
     sql`
       FROM ${entries}

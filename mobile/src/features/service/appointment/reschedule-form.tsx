@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Appointment, ServiceCentre } from '@vos/domain/service/schemas';
+import type { Appointment, CentreSlots, ServiceCentre } from '@vos/domain/service/schemas';
 import type { IsoDate } from '@vos/domain/values/india-time';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -20,13 +20,19 @@ interface RescheduleFormProps {
   /** Differs from the appointment's when the owner waited for a day at another centre. */
   centre: ServiceCentre;
   initialDay?: IsoDate;
+  initialSlots?: CentreSlots;
 }
 
-export function RescheduleForm({ appointment, centre, initialDay }: RescheduleFormProps) {
+export function RescheduleForm({
+  appointment,
+  centre,
+  initialDay,
+  initialSlots,
+}: RescheduleFormProps) {
   const t = useStrings(appointmentStrings);
   const { formatInstant } = useFormatters();
   const navigation = useNavigation();
-  const query = useSlots(centre.id);
+  const query = useSlots(centre.id, initialSlots);
   const rescheduleAppointment = useRescheduleAppointment(appointment.id);
   const [chosenStart, setChosenStart] = useState<string>();
   // A chosen slot that has since filled is no longer selected.
