@@ -4,7 +4,9 @@ import { PUSH_TAP_CHANNEL } from './push-tap-channel';
 const TOKEN_KEY = 'push-token';
 
 export const browserPush: Push = {
-  async requestToken() {
+  requestPermission: () => Promise.resolve(),
+
+  async getToken() {
     const token = localStorage.getItem(TOKEN_KEY) ?? `browser-${crypto.randomUUID()}`;
     localStorage.setItem(TOKEN_KEY, token);
     return token;

@@ -15,7 +15,7 @@ import { Platform } from 'react-native';
 import type { Push } from '../ports/push';
 
 export const phonePush: Push = {
-  async requestToken({ standard, urgent }) {
+  async requestPermission({ standard, urgent }) {
     // Android 13 shows no permission prompt until a channel exists.
     if (Platform.OS === 'android') {
       await setNotificationChannelAsync(PUSH_CHANNELS.standard, {
@@ -28,9 +28,12 @@ export const phonePush: Push = {
       });
     }
 
-    const current = await getPermissionsAsync();
-    const { granted } =
-      !current.granted && current.canAskAgain ? await requestPermissionsAsync() : current;
+    const { granted, canAskAgain } = await getPermissionsAsync();
+    if (!granted && canAskAgain) await requestPermissionsAsync();
+  },
+
+  async getToken() {
+    const { granted } = await getPermissionsAsync();
     return granted ? (await getExpoPushTokenAsync()).data : undefined;
   },
 
