@@ -5,6 +5,7 @@ import {
 import CarFront from 'lucide-react-native/icons/car-front';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProfileScreen } from '../features/account/profile-screen';
@@ -17,6 +18,7 @@ import { usePushRegistration } from '../features/push/use-push-registration';
 import { vehicleStrings } from '../features/vehicles/strings';
 import { VehiclesScreen } from '../features/vehicles/vehicles-screen';
 import { useLanguage } from '../i18n/use-strings';
+import { useHasPainted } from '../ui/deferred';
 import { Icon, type IconGlyph } from '../ui/icon';
 import { Text } from '../ui/text';
 import { typeScale } from '../ui/theme';
@@ -51,6 +53,8 @@ export function TabNavigator() {
   const labelHeight =
     typeScale.tag.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const height = HEIGHT_WITHOUT_LABEL + labelHeight + useSafeAreaInsets().bottom;
+  // Once Home is drawn, the other tabs render in the background, where a tap interrupts them.
+  const rendersAllTabs = useDeferredValue(useHasPainted());
   useProfileLanguage();
   usePushRegistration();
   useCaptureRecovery();
@@ -59,6 +63,7 @@ export function TabNavigator() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        lazy: !rendersAllTabs,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height },
       }}

@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconGlyph } from './icon';
-import { Row, Stack } from './layout';
+import { Stack } from './layout';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, radii, spacing, useColors, type ColorName } from './theme';
+import { Touchable } from './touchable';
 
 interface Appearance {
   background?: ColorName;
@@ -46,23 +46,21 @@ export function Button({
 
   return (
     <Stack gap="xs">
-      <TouchableRipple
+      <Touchable
         role="button"
         aria-busy={isBusy}
         accessibilityHint={disabledReason}
         disabled={isBusy || Boolean(disabledReason)}
-        onPress={() => onPress()}
+        onPress={onPress}
         borderless
         style={[styles.button, background && { backgroundColor: colors[background] }]}
       >
-        <Row gap="sm" justify="center">
-          {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-          {icon && !isBusy && <Icon glyph={icon} color={foreground} />}
-          <Text variant="label" color={foreground} align="center">
-            {label}
-          </Text>
-        </Row>
-      </TouchableRipple>
+        {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+        {icon && !isBusy && <Icon glyph={icon} color={foreground} />}
+        <Text variant="label" color={foreground} align="center">
+          {label}
+        </Text>
+      </Touchable>
       {disabledReason ? (
         <Text variant="caption" color="muted" align="center">
           {disabledReason}
@@ -75,7 +73,10 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { radii, spacing, useColors } from './theme';
+import { Touchable } from './touchable';
 
 interface CardProps extends PropsWithChildren {
   /** Makes the whole card one button, so it must hold no other. */
@@ -11,18 +11,17 @@ interface CardProps extends PropsWithChildren {
 }
 
 export function Card({ children, onPress, flush }: CardProps) {
-  const style = [styles.card, { backgroundColor: useColors().surface }];
-  const content = <View style={!flush && styles.content}>{children}</View>;
+  const style = [styles.card, !flush && styles.padded, { backgroundColor: useColors().surface }];
 
-  if (!onPress) return <View style={style}>{content}</View>;
+  if (!onPress) return <View style={style}>{children}</View>;
   return (
-    <TouchableRipple role="button" onPress={() => onPress()} borderless style={style}>
-      {content}
-    </TouchableRipple>
+    <Touchable role="button" onPress={onPress} borderless style={style}>
+      {children}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: 'hidden' },
-  content: { padding: spacing.lg, gap: spacing.md },
+  padded: { padding: spacing.lg, gap: spacing.md },
 });

@@ -1,10 +1,10 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { MIN_TOUCH_SIZE, radii, spacing, useColors } from './theme';
+import { Touchable } from './touchable';
 
 interface ChoiceProps extends PropsWithChildren {
   isSelected: boolean;
@@ -22,16 +22,16 @@ export function Choice({ isSelected, onSelect, label, style, children }: ChoiceP
     : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    <TouchableRipple
+    <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
-      onPress={() => onSelect()}
+      onPress={onSelect}
       borderless
       style={[styles.choice, stateStyle, style]}
     >
-      <View>{children}</View>
-    </TouchableRipple>
+      {children}
+    </Touchable>
   );
 }
 

@@ -15,7 +15,7 @@ export function useHasPainted(): boolean {
   return hasPainted;
 }
 
-/** Mounts `children` after the first paint. For the lower sections of a screen. */
+/** Mounts `children` after the first paint. For pictures, maps and the lower sections of a screen. */
 export function Deferred({ children }: PropsWithChildren) {
   return useHasPainted() ? children : null;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconGlyph } from './icon';
 import { MIN_TOUCH_SIZE } from './theme';
+import { Touchable } from './touchable';
 
 export function IconButton({
   icon,
@@ -13,15 +13,9 @@ export function IconButton({
   onPress: () => void;
 }) {
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      borderless
-      style={styles.button}
-    >
+    <Touchable role="button" aria-label={label} onPress={onPress} borderless style={styles.button}>
       <Icon glyph={icon} size={24} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

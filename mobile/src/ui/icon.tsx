@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useColors, type ColorName, type Tone } from './theme';
 
 export type IconGlyph = LucideIcon;
@@ -11,13 +12,9 @@ interface IconProps {
 }
 
 /** Decorative: the text beside it, or its button's label, carries the meaning. */
-export function Icon({ glyph: Glyph, color = 'text', size = 20 }: IconProps) {
-  return (
-    <View aria-hidden>
-      <Glyph color={useColors()[color]} size={size} strokeWidth={1.9} />
-    </View>
-  );
-}
+export const Icon = memo(function Icon({ glyph: Glyph, color = 'text', size = 20 }: IconProps) {
+  return <Glyph color={useColors()[color]} size={size} strokeWidth={1.9} style={styles.icon} />;
+});
 
 export function IconBadge({
   glyph,
@@ -30,17 +27,13 @@ export function IconBadge({
 }) {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[{ width: size, height: size, backgroundColor }, styles.badge]}>
       <Icon glyph={glyph} color={tone} size={size / 2} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+  badge: { borderRadius: '50%', alignItems: 'center', justifyContent: 'center' },
+});

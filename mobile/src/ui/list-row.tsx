@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { Icon, IconBadge, type IconGlyph } from './icon';
-import { Row, Stack } from './layout';
+import { Stack } from './layout';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, spacing, type Tone } from './theme';
+import { Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
@@ -19,7 +19,7 @@ interface ListRowProps {
 
 export function ListRow({ title, subtitle, icon, tone, trailing, onPress }: ListRowProps) {
   const content = (
-    <Row gap="md" style={styles.row}>
+    <>
       {icon && <IconBadge glyph={icon} tone={tone} />}
       <Stack fill>
         <Text variant="label">{title}</Text>
@@ -30,17 +30,24 @@ export function ListRow({ title, subtitle, icon, tone, trailing, onPress }: List
         ) : null}
       </Stack>
       {trailing ?? (onPress && <Icon glyph={ChevronRight} color="muted" />)}
-    </Row>
+    </>
   );
 
-  if (!onPress) return content;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <TouchableRipple role="button" onPress={() => onPress()}>
+    <Touchable role="button" onPress={onPress} style={styles.row}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MapViewProps } from '../ports/map';
 import { useServices } from '../ports/services';
+import { Deferred } from './deferred';
 
 interface MapAreaProps extends Omit<MapViewProps, 'onFailure'> {
   label: string;
@@ -19,7 +20,9 @@ export function MapArea({ label, style, fallback, ...props }: MapAreaProps) {
   return (
     <ErrorBoundary fallback={fallback}>
       <View role="region" aria-label={label} style={style}>
-        <MapView {...props} onFailure={() => setHasFailed(true)} />
+        <Deferred>
+          <MapView {...props} onFailure={() => setHasFailed(true)} />
+        </Deferred>
       </View>
     </ErrorBoundary>
   );

@@ -1,23 +1,33 @@
+import { useState } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Stack } from './layout';
 import { Text } from './text';
-import { radii, typeScale, useColors } from './theme';
+import { radii, spacing, typeScale, useColors } from './theme';
 import { useIosAnnouncement } from './use-ios-announcement';
 
-interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   label: string;
   hint?: string;
   error?: string;
 }
 
-export function TextField({ label, hint, error, style, ...props }: TextFieldProps) {
+/** The label is above the field, so Paper's input and its label animations are not needed. */
+export function TextField({ label, hint, error, style, onBlur, ...props }: TextFieldProps) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeColor = error ? colors.error : colors.accent;
+  const colorStyle = {
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderColor: error || isFocused ? activeColor : colors.outline,
+    outlineColor: activeColor,
+  };
   const message = error ?? hint;
   useIosAnnouncement(error);
   return (
@@ -27,12 +37,23 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
       </Text>
       <TextInput
         {...props}
-        mode="outlined"
         aria-label={label}
         accessibilityHint={message}
-        error={Boolean(error)}
-        outlineStyle={{ borderRadius: radii.control }}
-        style={[{ backgroundColor: colors.surface, fontSize: typeScale.heading.fontSize }, style]}
+        cursorColor={activeColor}
+        selectionHandleColor={activeColor}
+        selectionColor={Platform.select({ ios: activeColor })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          colorStyle,
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          style,
+        ]}
       />
       {message ? (
         <Text
@@ -75,3 +96,17 @@ export function FormTextField<Values extends FieldValues>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    fontSize: typeScale.heading.fontSize,
+  },
+  multiline: { minHeight: 112, paddingTop: spacing.lg, textAlignVertical: 'top' },
+  // Unlike a wider border, an outline does not move the text.
+  focused: { outlineStyle: 'solid', outlineWidth: 1 },
+});

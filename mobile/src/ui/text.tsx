@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -8,15 +8,17 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
-  const colors = useColors();
+  const colorStyle = { color: useColors()[color] };
   return (
     <NativeText
       {...props}
-      style={[
-        typeScale[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
-        style,
-      ]}
+      style={[colorStyle, styles.text, typeScale[variant], align && styles[align], style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { DefaultTheme, PaperProvider } from 'react-native-paper';
-import { useColors } from './theme';
+import { ColorsContext, darkColors, lightColors } from './theme';
 
-/** Applies our tokens to react-native-paper's components and to the status bar. */
+/** Follows the phone's colour scheme, for our components, react-native-paper's and the status bar. */
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const colors = useColors();
   const isDark = useColorScheme() === 'dark';
+  const colors = isDark ? darkColors : lightColors;
   // Paper's Babel plugin has no mapping for `MD3DarkTheme`: importing it bundles every component.
   const paperColors = {
     ...DefaultTheme.colors,
@@ -28,7 +28,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   return (
     <PaperProvider theme={{ ...DefaultTheme, dark: isDark, colors: paperColors }}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
+      <ColorsContext value={colors}>{children}</ColorsContext>
     </PaperProvider>
   );
 }

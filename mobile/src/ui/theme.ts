@@ -1,12 +1,14 @@
 import { maker } from '@vos/domain/maker';
-import { useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
-const lightColors = {
+export const lightColors = {
   background: '#F3F5F7',
   surface: '#FFFFFF',
   border: '#DFE2E6',
   outline: '#7C8289',
   scrim: 'rgba(8, 10, 12, 0.55)',
+  pressed: 'rgba(20, 23, 26, 0.12)',
   text: '#14171A',
   muted: '#565D65',
   mutedTint: '#E8EBEE',
@@ -26,12 +28,13 @@ const lightColors = {
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
-const darkColors: Colors = {
+export const darkColors: Colors = {
   background: '#0D0F11',
   surface: '#191C20',
   border: '#2C3036',
   outline: '#7E868F',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  pressed: 'rgba(241, 242, 243, 0.12)',
   text: '#F1F2F3',
   muted: '#A7AEB6',
   mutedTint: '#262A2F',
@@ -56,7 +59,7 @@ export const radii = { small: 6, control: 10, card: 14 };
 export const MIN_TOUCH_SIZE = 48;
 
 // Line heights leave room for Devanagari's marks above and below the line.
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   display: { fontSize: 30, lineHeight: 42, fontWeight: '700' },
   title: { fontSize: 21, lineHeight: 30, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 26, fontWeight: '600' },
@@ -64,8 +67,10 @@ export const typeScale = {
   label: { fontSize: 15, lineHeight: 23, fontWeight: '500' },
   caption: { fontSize: 13, lineHeight: 20, fontWeight: '400' },
   tag: { fontSize: 13, lineHeight: 20, fontWeight: '500' },
-} satisfies Record<string, TextStyle>;
+});
+
+export const ColorsContext = createContext<Colors>(lightColors);
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return use(ColorsContext);
 }

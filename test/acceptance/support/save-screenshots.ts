@@ -1,7 +1,7 @@
 const MAX_SCREENSHOT_HEIGHT = 2600;
 
 function measureScrollOverflow() {
-  const scrollers = [...document.querySelectorAll('div')].filter(
+  const scrollers = [...document.querySelectorAll('div:not([aria-hidden=true] *)')].filter(
     (element) => getComputedStyle(element).overflowY === 'auto',
   );
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));

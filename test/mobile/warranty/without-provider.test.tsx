@@ -43,20 +43,20 @@ function renderWithoutProvider(dealer) {
   return launcher;
 }
 
-test('without a payment provider, plans are listed with no Buy button', () => {
+test('without a payment provider, plans are listed with no Buy button', async () => {
   renderWithoutProvider(null);
 
-  expect(screen.getByText('₹1,23,456')).toBeVisible();
+  expect(await screen.findByText('₹1,23,456')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
 });
 
 test.each([
   ['Call dealer', '+912000000101', { phone: '+912000000101' }],
   ['Call helpline', '18000000000', null],
-])('without a payment provider, %s dials %s', (name, number, dealer) => {
+])('without a payment provider, %s dials %s', async (name, number, dealer) => {
   const launcher = renderWithoutProvider(dealer);
 
-  fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name }));
 
   expect(launcher.dialNumber).toHaveBeenCalledWith(number);
 });

@@ -1,6 +1,5 @@
 import { useStrings } from '../../i18n/use-strings';
 import { useServices } from '../../ports/services';
-import { Deferred } from '../../ui/deferred';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -29,13 +28,12 @@ export function ProfileScreen() {
           </>
         )}
       </QueryContent>
-      <Deferred>
-        <PrivacySection />
-        <SignOutButton />
-        <Text variant="caption" color="muted" align="center">
-          {t('version', { version: device.appVersion })}
-        </Text>
-      </Deferred>
+
+      <PrivacySection />
+      <SignOutButton />
+      <Text variant="caption" color="muted" align="center">
+        {t('version', { version: device.appVersion })}
+      </Text>
     </Screen>
   );
 }

@@ -108,7 +108,7 @@ export function CodeEntryScreen({
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        contentStyle={{ fontSize: 24, letterSpacing: 8 }}
+        style={{ fontSize: 24, letterSpacing: 8 }}
         onChangeText={(text) => parseCode(text) && submitForm()}
         onSubmitEditing={submitForm}
       />

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useStrings } from '../../i18n/use-strings';
+import { Deferred } from '../../ui/deferred';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { DeliveryMap } from './delivery-map';
@@ -23,9 +24,11 @@ export function DeliveryTrackingScreen({ route }: StaticScreenProps<{ id: string
           <>
             <DeliveryDate booking={booking} />
             <DeliveryMap booking={booking} />
-            <JourneySection booking={booking} />
-            <UpdatesSection booking={booking} />
-            <DateChangesSection booking={booking} />
+            <Deferred>
+              <JourneySection booking={booking} />
+              <UpdatesSection booking={booking} />
+              <DateChangesSection booking={booking} />
+            </Deferred>
           </>
         )}
       </QueryContent>

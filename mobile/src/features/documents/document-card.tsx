@@ -9,7 +9,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useStrings } from '../../i18n/use-strings';
 import { Card } from '../../ui/card';
 import { IconBadge } from '../../ui/icon';
@@ -17,6 +16,7 @@ import { Row, Stack } from '../../ui/layout';
 import { StatusChip, type StatusAppearance } from '../../ui/status-chip';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { RefusalNote, RejectionNote, SendingNote, WaitingNote } from './document-notes';
 import { isForDocument, isWaiting } from './queue/upload-queue';
 import { documentStrings } from './strings';
@@ -59,9 +59,9 @@ function Description({ type, status, onPress }: DescriptionProps) {
 
   if (!onPress) return content;
   return (
-    <TouchableRipple role="button" onPress={() => onPress()}>
+    <Touchable role="button" onPress={onPress}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

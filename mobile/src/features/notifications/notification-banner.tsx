@@ -4,12 +4,12 @@ import { SECOND_MS } from '@vos/domain/values/duration';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useStrings } from '../../i18n/use-strings';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { ScreenOverlayContext } from '../../ui/screen-overlay';
 import { radii, spacing, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { NotificationSummary } from './notification-summary';
 import { useMarkRead, useNotification } from './queries';
 import { notificationStrings } from './strings';
@@ -37,7 +37,7 @@ function NotificationBanner({
       align="flex-start"
       style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors.accent }]}
     >
-      <TouchableRipple
+      <Touchable
         role="link"
         style={styles.content}
         onPress={() => {
@@ -47,7 +47,7 @@ function NotificationBanner({
         }}
       >
         <NotificationSummary notification={notification} />
-      </TouchableRipple>
+      </Touchable>
       <IconButton icon={X} label={t('dismiss')} onPress={onClose} />
     </Row>
   );

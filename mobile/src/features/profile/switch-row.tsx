@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Switch, TouchableRipple } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 
 interface SwitchRowProps {
   label: string;
@@ -15,7 +16,7 @@ interface SwitchRowProps {
 export function SwitchRow({ label, isOn, isDisabled, onToggle }: SwitchRowProps) {
   return (
     <Row style={styles.row}>
-      <TouchableRipple
+      <Touchable
         aria-hidden
         tabIndex={-1}
         disabled={isDisabled}
@@ -23,7 +24,7 @@ export function SwitchRow({ label, isOn, isDisabled, onToggle }: SwitchRowProps)
         style={styles.label}
       >
         <Text>{label}</Text>
-      </TouchableRipple>
+      </Touchable>
       <Switch aria-label={label} value={isOn} disabled={isDisabled} onValueChange={onToggle} />
     </Row>
   );

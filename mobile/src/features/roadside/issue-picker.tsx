@@ -12,6 +12,7 @@ import { Icon, type IconGlyph } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 import { roadsideStrings } from './strings';
 
 const ISSUE_ICONS: Record<RoadsideIssue, IconGlyph> = {
@@ -47,14 +48,12 @@ export function IssuePicker({ selectedIssue, onSelect }: IssuePickerProps) {
             onSelect={() => onSelect(issue)}
             style={styles.choice}
           >
-            <Row gap="sm">
-              <Icon
-                glyph={ISSUE_ICONS[issue]}
-                size={24}
-                color={issue === selectedIssue ? 'accent' : 'muted'}
-              />
-              <Text variant="label">{t(`issue.${issue}`)}</Text>
-            </Row>
+            <Icon
+              glyph={ISSUE_ICONS[issue]}
+              size={24}
+              color={issue === selectedIssue ? 'accent' : 'muted'}
+            />
+            <Text variant="label">{t(`issue.${issue}`)}</Text>
           </Choice>
         ))}
       </Row>
@@ -63,5 +62,13 @@ export function IssuePicker({ selectedIssue, onSelect }: IssuePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  choice: { minWidth: '48.5%', maxWidth: '100%', minHeight: 60 },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.sm,
+    minWidth: '48.5%',
+    maxWidth: '100%',
+    minHeight: 60,
+  },
 });

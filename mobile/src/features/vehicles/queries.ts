@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -29,6 +30,7 @@ export function useVehicle(id: string) {
   return useQuery(getVehicleQuery(useApi(), id));
 }
 
+/** Makes no request while its screen is hidden, since Home's response keeps the list current. */
 export function useVehicleList() {
-  return useInfiniteQuery(getVehicleListQuery(useApi()));
+  return useInfiniteQuery({ ...getVehicleListQuery(useApi()), subscribed: useIsFocused() });
 }

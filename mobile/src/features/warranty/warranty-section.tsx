@@ -9,6 +9,7 @@ import { useServerTime } from '../../api/use-server-time';
 import { useStrings } from '../../i18n/use-strings';
 import { useServices } from '../../ports/services';
 import { Card } from '../../ui/card';
+import { Deferred } from '../../ui/deferred';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
@@ -79,7 +80,9 @@ export function WarrantySection({ vehicle }: { vehicle: VehicleDetail }) {
           <PurchaseCard key={purchase.id} purchase={purchase} />
         ))}
       </Section>
-      {!hasPendingPurchase && <OffersSection vehicle={vehicle} offers={offers} />}
+      <Deferred>
+        {!hasPendingPurchase && <OffersSection vehicle={vehicle} offers={offers} />}
+      </Deferred>
     </>
   );
 }
