@@ -37,7 +37,8 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         refetchOnWindowFocus: false,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending write whose screen has closed is checked every `gcTime`, so 0 would be a busy loop.
+      mutations: { networkMode: 'always', gcTime: SECOND_MS },
     },
   });
 }

@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 import { createQueryClient, refreshQueries } from '../../../mobile/src/api/query-client';
 
 function observeQuery(queryClient, topic, queryFn) {
@@ -11,6 +11,11 @@ function observeQuery(queryClient, topic, queryFn) {
   observer.subscribe(() => undefined);
   return observer;
 }
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test('a hint refetches only the queries of its topic', async () => {
   const queryClient = createQueryClient();
@@ -40,4 +45,19 @@ test('a hint that arrives during a request is not lost', async () => {
   await refreshing;
 
   expect(observer.getCurrentResult().data).toBe('ALLOTTED');
+});
+
+test('a write that outlives its screen starts at most one timer a second', () => {
+  jest.useFakeTimers();
+  const observer = new MutationObserver(createQueryClient(), {
+    mutationFn: () => new Promise(() => {}),
+  });
+  const unsubscribe = observer.subscribe(() => {});
+  observer.mutate();
+  unsubscribe();
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(setTimeoutSpy.mock.calls.length).toBeLessThanOrEqual(10);
 });

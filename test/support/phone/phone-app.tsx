@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { Profiler } from 'react';
 import { AppRegistry, View } from 'react-native';
@@ -5,6 +6,14 @@ import { installNativeModules } from '../../fakes/native/install-native-modules'
 import { installPhoneGlobals } from './install-phone-globals';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The query cache's cleanup timers outlive the app's screens, and would keep jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
