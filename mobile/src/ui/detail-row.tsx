@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { Row } from './layout';
 import { Text } from './text';
 import { spacing } from './theme';
 
 /** A label and its value on one line, or on two when they do not fit. */
-export function DetailRow({ label, value }: { label: string; value: string }) {
+export const DetailRow = memo(function DetailRow({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}) {
   return (
     <Row accessible wrap justify="space-between" style={{ columnGap: spacing.lg }}>
       <Text color="muted">{label}</Text>
@@ -12,4 +19,4 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
       </Text>
     </Row>
   );
-}
+});

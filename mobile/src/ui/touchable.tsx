@@ -7,7 +7,10 @@ interface TouchableProps
   onPress: () => void;
 }
 
-/** Anything that can be tapped. Without the two colours, Paper computes them on every render. */
+/**
+ * Anything that can be tapped. `TouchableRipple` accepts exactly one child, hence the fragment, and
+ * computes on every render the colours that it is not given.
+ */
 export function Touchable({ onPress, children, ...props }: TouchableProps) {
   const { pressed } = useColors();
   return (

@@ -108,6 +108,7 @@ export function CodeEntryScreen({
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
+        maxFontSizeMultiplier={1.5}
         style={{ fontSize: 24, letterSpacing: 8 }}
         onChangeText={(text) => parseCode(text) && submitForm()}
         onSubmitEditing={submitForm}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Vehicle } from '@vos/domain/vehicles/contract';
+import { memo } from 'react';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useStrings } from '../../i18n/use-strings';
 import { CarSummary } from '../../ui/car/car-summary';
@@ -8,7 +9,7 @@ import { DetailRow } from '../../ui/detail-row';
 import { NumberPlate } from './number-plate';
 import { vehicleStrings } from './strings';
 
-export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
+export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
   const t = useStrings(vehicleStrings);
   const { formatKilometres } = useFormatters();
   const navigation = useNavigation();
@@ -19,4 +20,4 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
       <DetailRow label={t('odometer')} value={formatKilometres(vehicle.odometerKm)} />
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { formatPaise } from '@vos/domain/values/money';
 import type { WarrantyOffer, WarrantyPurchase } from '@vos/domain/warranty/contract';
 import { formatCoveredParts } from '@vos/domain/warranty/covered-parts';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useLanguage, useStrings } from '../../i18n/use-strings';
 import { Card } from '../../ui/card';
@@ -20,7 +20,7 @@ export function CoveredParts({ parts }: { parts: WarrantyOffer['coveredParts'] }
 }
 
 /** `children` are further rows. */
-export function PlanTerms({
+export const PlanTerms = memo(function PlanTerms({
   terms,
   children,
 }: PropsWithChildren<{ terms: WarrantyOffer | WarrantyPurchase }>) {
@@ -39,4 +39,4 @@ export function PlanTerms({
       {children}
     </Card>
   );
-}
+});

@@ -6,6 +6,7 @@ import { useFormatters } from '../../../i18n/use-formatters';
 import { useStrings } from '../../../i18n/use-strings';
 import { CallButton } from '../../../ui/call-button';
 import { Card } from '../../../ui/card';
+import { Deferred } from '../../../ui/deferred';
 import { Stack } from '../../../ui/layout';
 import { getVisibleData, QueryContent } from '../../../ui/query-content';
 import { Screen } from '../../../ui/screen';
@@ -113,7 +114,9 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ id: strin
             <StatusSection appointment={appointment} />
             <CentreSection appointment={appointment} />
             <VisitSection appointment={appointment} />
-            {isLiveStatus(appointment.status) && <ChangeSection appointment={appointment} />}
+            <Deferred>
+              {isLiveStatus(appointment.status) && <ChangeSection appointment={appointment} />}
+            </Deferred>
           </>
         )}
       </QueryContent>

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { SERVICE_TYPE_NAMES, SERVICE_TYPES } from '@vos/domain/service/appointment';
 import { parseKilometres } from '@vos/domain/values/whole-number';
+import { memo } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters';
@@ -16,7 +17,7 @@ import { buildOdometerSchema } from './form-schemas';
 import { StepScreen, type StepProps } from './step-screen';
 import { wizardStrings } from './strings';
 
-function ServiceTypeChoices({ context, send }: StepProps) {
+const ServiceTypeChoices = memo(function ServiceTypeChoices({ context, send }: StepProps) {
   const t = useStrings(wizardStrings);
   const names = useStrings(SERVICE_TYPE_NAMES);
   return (
@@ -40,7 +41,7 @@ function ServiceTypeChoices({ context, send }: StepProps) {
       ))}
     </Stack>
   );
-}
+});
 
 function JumpSheet({
   readingKm,
