@@ -41,6 +41,7 @@ export function createAuthenticator(db: Database): Authenticator {
 
     return async (token, now, placeholders) => {
       const tokenHash = hashSessionToken(token);
+      // On Node 20, a spread followed by more properties is slower, and every request runs this.
       const [result] = await statement.execute(
         Object.assign({}, placeholders, { tokenHash, now: now.toISOString() }),
       );

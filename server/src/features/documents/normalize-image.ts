@@ -85,7 +85,7 @@ async function encodeJpeg(image: Sharp): Promise<Buffer> {
 }
 
 export function createImageNormalizer(): ImageNormalizer {
-  // One thread per image, and no cache: an upload is decoded once and must not stay in memory.
+  // One thread per image, and no cache: an upload must not stay in memory.
   sharp.concurrency(1);
   sharp.cache(false);
   const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGES);
