@@ -30,7 +30,6 @@ export interface ButtonProps {
   disabledReason?: string;
 }
 
-/** Unlike Paper's Button, wraps a long label instead of truncating it. */
 export function Button({
   label,
   onPress,
@@ -52,7 +51,6 @@ export function Button({
         accessibilityHint={disabledReason}
         disabled={isBusy || Boolean(disabledReason)}
         onPress={onPress}
-        borderless
         style={[styles.button, background && { backgroundColor: colors[background] }]}
       >
         {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}

@@ -15,7 +15,7 @@ export function Card({ children, onPress, flush }: CardProps) {
 
   if (!onPress) return <View style={style}>{children}</View>;
   return (
-    <Touchable role="button" onPress={onPress} borderless style={style}>
+    <Touchable role="button" onPress={onPress} style={style}>
       {children}
     </Touchable>
   );

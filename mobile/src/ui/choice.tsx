@@ -27,7 +27,6 @@ export function Choice({ isSelected, onSelect, label, style, children }: ChoiceP
       aria-checked={isSelected}
       aria-label={label}
       onPress={onSelect}
-      borderless
       style={[styles.choice, stateStyle, style]}
     >
       {children}

@@ -13,7 +13,7 @@ export function IconButton({
   onPress: () => void;
 }) {
   return (
-    <Touchable role="button" aria-label={label} onPress={onPress} borderless style={styles.button}>
+    <Touchable role="button" aria-label={label} onPress={onPress} style={styles.button}>
       <Icon glyph={icon} size={24} />
     </Touchable>
   );

@@ -17,7 +17,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   error?: string;
 }
 
-/** The label is above the field, so Paper's input and its label animations are not needed. */
 export function TextField({ label, hint, error, style, onBlur, ...props }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);

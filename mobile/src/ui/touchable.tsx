@@ -1,26 +1,41 @@
 import type { PropsWithChildren } from 'react';
-import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useColors } from './theme';
 
 interface TouchableProps
-  extends PropsWithChildren, Omit<TouchableRippleProps, 'children' | 'onPress'> {
+  extends PropsWithChildren, Omit<PressableProps, 'children' | 'onPress' | 'style'> {
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-/**
- * Anything that can be tapped. `TouchableRipple` accepts exactly one child, hence the fragment, and
- * computes on every render the colours that it is not given.
- */
-export function Touchable({ onPress, children, ...props }: TouchableProps) {
-  const { pressed } = useColors();
+/** Anything that can be tapped. A press shows as a ripple on Android, and dims it elsewhere. */
+export function Touchable({ onPress, style, ...props }: TouchableProps) {
+  const rippleColor = useColors().pressed;
+  // With a style function, `Pressable` renders on every press, which the native ripple does not need.
+  const pressableStyle: PressableProps['style'] =
+    Platform.OS === 'android'
+      ? [styles.clipped, style]
+      : ({ pressed }) => [style, pressed && styles.dimmed];
+
   return (
-    <TouchableRipple
+    <Pressable
       {...props}
-      rippleColor={pressed}
-      underlayColor={pressed}
+      android_ripple={{ color: rippleColor, foreground: true }}
+      style={pressableStyle}
       onPress={() => onPress()}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the ripple inside rounded corners.
+  clipped: { overflow: 'hidden' },
+  dimmed: { opacity: 0.6 },
+});

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { StyleSheet, Switch } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface SwitchRowProps {
@@ -14,6 +13,7 @@ interface SwitchRowProps {
 
 /** The label extends the switch's touch target. Screen readers get the switch alone. */
 export function SwitchRow({ label, isOn, isDisabled, onToggle }: SwitchRowProps) {
+  const colors = useColors();
   return (
     <Row style={styles.row}>
       <Touchable
@@ -25,7 +25,14 @@ export function SwitchRow({ label, isOn, isDisabled, onToggle }: SwitchRowProps)
       >
         <Text>{label}</Text>
       </Touchable>
-      <Switch aria-label={label} value={isOn} disabled={isDisabled} onValueChange={onToggle} />
+      <Switch
+        aria-label={label}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onToggle}
+        trackColor={{ false: colors.outline, true: isDisabled ? colors.muted : colors.accent }}
+        thumbColor={colors.switchThumb}
+      />
     </Row>
   );
 }
