@@ -30,6 +30,11 @@ export function useVehicle(id: string) {
   return useQuery(getVehicleQuery(useApi(), id));
 }
 
+/** Shows the list without ever starting a request. Pair it with `useVehicleList`. */
+export function useCachedVehicleList() {
+  return useInfiniteQuery({ ...getVehicleListQuery(useApi()), enabled: false });
+}
+
 /** Makes no request while its screen is hidden, since Home's response keeps the list current. */
 export function useVehicleList() {
   return useInfiniteQuery({ ...getVehicleListQuery(useApi()), subscribed: useIsFocused() });
