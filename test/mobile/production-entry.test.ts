@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { nativeNetwork, PUSH_TOKEN } from '../fakes/native/http';
 import { createPickerResult, ExponentImagePicker } from '../fakes/native/images';
 import { PHONE_POSITION } from '../fakes/native/install-native-modules';
@@ -185,6 +185,19 @@ test("a roadside request carries the phone's position", async () => {
   const rows = await queryRows('SELECT * FROM roadside_requests WHERE user_id = $1', owner.id);
   expect(rows).toMatchObject([{ status: 'OPEN', issue: 'FLAT_TYRE', ...PHONE_POSITION }]);
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the roadside sheet', async () => {
+    await signIn();
+    await pressControl('Roadside assistance');
+    await screen.findByText('Near Lonavala, Maharashtra');
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+
+    await waitUntil(() => !screen.queryByText('What happened?'));
+    expect(screen.getByRole('button', { name: 'Roadside assistance' })).toBeTruthy();
+  });
+}
 
 test.each([
   { name: 'Vehicle detail', buttons: [/VX Manual/], expectedText: 'Standard warranty' },

@@ -3,9 +3,10 @@ import {
   DefaultTheme,
   useNavigationContainerRef,
   type ParamListBase,
+  type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { bookingDetailScreens } from '../features/booking-detail/screens';
 import { bookingScreens } from '../features/bookings/screens';
 import { useCrashReporter } from '../features/crash-reports/crash-reporter';
@@ -17,15 +18,15 @@ import { roadsideScreens } from '../features/roadside/screens';
 import { serviceScreens } from '../features/service/screens';
 import { vehicleDetailScreens } from '../features/vehicle-detail/screens';
 import { warrantyScreens } from '../features/warranty/screens';
-import { useColors } from '../ui/theme';
-import { TabNavigator } from './tab-navigator';
+import { useColors, type Colors } from '../ui/theme';
+import { MainScreen } from './main-screen';
 import type { PendingTarget } from './use-pending-target';
 
 const Navigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions: { headerShown: false },
     screens: {
-      Tabs: { screen: TabNavigator },
+      Tabs: { screen: MainScreen },
       ...bookingScreens,
       ...bookingDetailScreens,
       ...documentScreens,
@@ -40,8 +41,15 @@ const Navigation = createStaticNavigation(
   }),
 );
 
+function buildNavigationTheme({ accent, background, surface, text, border }: Colors): Theme {
+  const colors = { primary: accent, notification: accent, background, card: surface, text, border };
+  return { ...DefaultTheme, colors };
+}
+
 export function RootNavigator({ target, setTarget }: PendingTarget) {
   const colors = useColors();
+  // A new object would render the tab bar and every screen's frame again.
+  const theme = useMemo(() => buildNavigationTheme(colors), [colors]);
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
   const { addTrailEntry } = useCrashReporter();
@@ -57,18 +65,10 @@ export function RootNavigator({ target, setTarget }: PendingTarget) {
     if (route) addTrailEntry(route.name);
   }
 
-  const themeColors = {
-    primary: colors.accent,
-    background: colors.background,
-    card: colors.surface,
-    text: colors.text,
-    border: colors.border,
-    notification: colors.accent,
-  };
   return (
     <Navigation
       ref={navigationRef}
-      theme={{ ...DefaultTheme, colors: themeColors }}
+      theme={theme}
       onReady={() => {
         setIsReady(true);
         recordScreen();

@@ -5,20 +5,16 @@ import {
 import CarFront from 'lucide-react-native/icons/car-front';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProfileScreen } from '../features/account/profile-screen';
-import { useCaptureRecovery } from '../features/documents/use-capture-recovery';
 import { HomeScreen } from '../features/home/home-screen';
 import { homeStrings } from '../features/home/strings';
 import { profileStrings } from '../features/profile/strings';
-import { useProfileLanguage } from '../features/profile/use-profile-language';
-import { usePushRegistration } from '../features/push/use-push-registration';
 import { vehicleStrings } from '../features/vehicles/strings';
 import { VehiclesScreen } from '../features/vehicles/vehicles-screen';
 import { useLanguage } from '../i18n/use-strings';
-import { useHasPainted } from '../ui/deferred';
+import { useHasIdled } from '../ui/deferred';
 import { Icon, type IconGlyph } from '../ui/icon';
 import { Text } from '../ui/text';
 import { typeScale } from '../ui/theme';
@@ -47,17 +43,13 @@ function buildTabOptions(title: string, glyph: IconGlyph): BottomTabNavigationOp
   };
 }
 
-/** Mounted for the whole session, so it also hosts the hooks that run once per launch. */
 export function TabNavigator() {
   const language = useLanguage();
   const labelHeight =
     typeScale.tag.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const height = HEIGHT_WITHOUT_LABEL + labelHeight + useSafeAreaInsets().bottom;
-  // Once Home is drawn, the other tabs render in the background, where a tap interrupts them.
-  const rendersAllTabs = useDeferredValue(useHasPainted());
-  useProfileLanguage();
-  usePushRegistration();
-  useCaptureRecovery();
+  // The other tabs render in advance, but after Home's pictures and the roadside sheet.
+  const rendersAllTabs = useHasIdled();
 
   return (
     <Tabs.Navigator

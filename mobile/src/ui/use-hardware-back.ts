@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android's back button outside the navigator. Inside it, use `usePreventRemove`. */
-export function useHardwareBack(onBack: () => void): void {
+/** Handles Android's back button for what is not a route. In a route, use `usePreventRemove`. */
+export function useHardwareBack(onBack: () => void, isEnabled = true): void {
   const goBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       goBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

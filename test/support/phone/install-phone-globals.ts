@@ -17,6 +17,9 @@ export function installPhoneGlobals() {
   for (const [owner, names] of BUILT_INS_MISSING_FROM_HERMES)
     for (const name of names) Reflect.deleteProperty(owner, name);
 
+  // A phone's are native functions, which jest-expo leaves out.
+  Object.assign(globalThis, { requestIdleCallback: setTimeout, cancelIdleCallback: clearTimeout });
+
   jest.requireActual('react-native/Libraries/Core/setUpXHR');
   // jest-expo has run this module once already, over Node's globals.
   jest.isolateModules(() => jest.requireActual('expo/src/winter/runtime.native'));

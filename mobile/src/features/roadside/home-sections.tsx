@@ -6,20 +6,20 @@ import { useStrings } from '../../i18n/use-strings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useRoadsideRequest } from './queries';
+import { useOpenRoadsideSheet } from './sheet-provider';
 import { StatusSummary } from './status-summary';
 import { roadsideStrings } from './strings';
 
 /** `home` is undefined while nothing is loaded or cached. */
 export function RoadsideButton({ home }: { home: Home | undefined }) {
   const t = useStrings(roadsideStrings);
-  const navigation = useNavigation();
-  const params = { vehicles: home?.vehicles, liveRequests: home?.roadsideRequests };
+  const openSheet = useOpenRoadsideSheet();
   return (
     <Button
       variant="roadside"
       icon={Siren}
       label={t('title')}
-      onPress={() => navigation.navigate('RoadsideSheet', params)}
+      onPress={() => openSheet({ home })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,24 +10,27 @@ import { KeyboardAvoider } from '../../ui/keyboard-avoider';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radii, spacing, useColors } from '../../ui/theme';
+import { useHardwareBack } from '../../ui/use-hardware-back';
 
 interface SheetFrameProps extends PropsWithChildren {
   title: string;
   /** Fixed below the content and above the keyboard. */
   footer: ReactNode;
   scrollRef: Ref<ScrollView>;
+  onClose: () => void;
 }
 
 /**
- * The frame of a sheet that is a route. Unlike `Sheet`, its height is fixed, so that no target moves
- * when a position arrives, and a stray tap outside it does not close it.
+ * Unlike `Sheet`, its height is fixed, so that no target moves when a position arrives, and a stray
+ * tap outside it does not close it.
  */
-export function SheetFrame({ title, footer, scrollRef, children }: SheetFrameProps) {
+export function SheetFrame({ title, footer, scrollRef, onClose, children }: SheetFrameProps) {
   const t = useStrings(commonStrings);
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const sheetStyle = { backgroundColor: colors.background, marginTop: insets.top + spacing.md };
+  // A tapped push opens its screen above the sheet, and the back button then belongs to that screen.
+  useHardwareBack(onClose, useIsFocused());
 
   return (
     <View style={{ flex: 1, backgroundColor: colors.scrim }}>
@@ -42,7 +45,7 @@ export function SheetFrame({ title, footer, scrollRef, children }: SheetFramePro
               <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
-              <IconButton icon={X} label={t('close')} onPress={() => navigation.goBack()} />
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
             {children}
           </ScrollView>

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Vehicle } from '@vos/domain/vehicles/contract';
 import { useMachine } from '@xstate/react';
 import { useEffect, useState } from 'react';
@@ -12,19 +11,15 @@ export interface RoadsideFlow {
 }
 
 /** Runs the machine while the sheet is open. Closing the sheet stops its retries. */
-export function useRoadsideFlow(defaultVehicle: Vehicle | undefined): RoadsideFlow {
-  const navigation = useNavigation();
+export function useRoadsideFlow(
+  defaultVehicle: Vehicle | undefined,
+  onConfirmed: RoadsideSnapshot['context']['onConfirmed'],
+): RoadsideFlow {
   const { locator, device } = useServices();
   const sendRequest = useRequestHelp();
   const [idempotencyKey] = useState(() => device.generateUuid());
   const [snapshot, send] = useMachine(roadsideMachine, {
-    input: {
-      vehicleId: defaultVehicle?.id,
-      locator,
-      idempotencyKey,
-      sendRequest,
-      onConfirmed: (params) => navigation.dispatch(StackActions.replace('RoadsideStatus', params)),
-    },
+    input: { vehicleId: defaultVehicle?.id, locator, idempotencyKey, sendRequest, onConfirmed },
   });
 
   // With nothing cached, the vehicles arrive after the machine has started.

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Vehicle } from '@vos/domain/vehicles/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Siren from 'lucide-react-native/icons/siren';
@@ -47,9 +46,8 @@ export function VehiclePicker({ vehicles, selectedId, onSelect }: VehiclePickerP
 }
 
 /** Leaves "Request help" in place: the cache may be stale, so the server decides. */
-export function LiveRequestLink({ id }: { id: string }) {
+export function LiveRequestLink({ onPress }: { onPress: () => void }) {
   const t = useStrings(roadsideStrings);
-  const navigation = useNavigation();
   return (
     <Card flush>
       <ListRow
@@ -57,7 +55,7 @@ export function LiveRequestLink({ id }: { id: string }) {
         tone="warning"
         title={t('alreadyRequested')}
         subtitle={t('viewStatus')}
-        onPress={() => navigation.dispatch(StackActions.replace('RoadsideStatus', { id }))}
+        onPress={onPress}
       />
     </Card>
   );
