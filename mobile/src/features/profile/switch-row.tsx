@@ -14,6 +14,8 @@ interface SwitchRowProps {
 /** The label extends the switch's touch target. Screen readers get the switch alone. */
 export function SwitchRow({ label, isOn, isDisabled, onToggle }: SwitchRowProps) {
   const colors = useColors();
+  // Only react-native-web reads `activeThumbColor`, and its default is green.
+  const thumbColors = { thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb };
   return (
     <Row style={styles.row}>
       <Touchable
@@ -31,7 +33,7 @@ export function SwitchRow({ label, isOn, isDisabled, onToggle }: SwitchRowProps)
         disabled={isDisabled}
         onValueChange={onToggle}
         trackColor={{ false: colors.outline, true: isDisabled ? colors.muted : colors.accent }}
-        thumbColor={colors.switchThumb}
+        {...thumbColors}
       />
     </Row>
   );
