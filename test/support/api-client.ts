@@ -1,3 +1,5 @@
+import { assertOnlyContractFields } from './contract-fields';
+
 /** A plain HTTP client. A Buffer body is sent as is; any other is sent as JSON. */
 export function createApiClient(baseUrl, token) {
   async function sendRequest(method, path, body, headers = {}) {
@@ -13,11 +15,9 @@ export function createApiClient(baseUrl, token) {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const hasJsonBody = response.headers.get('content-type')?.includes('json');
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: hasJsonBody ? JSON.parse(bytes.toString()) : bytes,
-    };
+    const responseBody = hasJsonBody ? JSON.parse(bytes.toString()) : bytes;
+    if (response.ok) assertOnlyContractFields(method, path, responseBody);
+    return { status: response.status, headers: response.headers, body: responseBody };
   }
 
   return {

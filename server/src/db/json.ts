@@ -20,15 +20,18 @@ export function toIsoTimestamp(value: SQLWrapper): SQL<string> {
   return sql`to_char(${value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-/** A JSON object typed from its columns, so that one statement can return a whole screen. */
+/**
+ * A JSON object typed from its columns, so that one statement can return a whole screen. Its text can
+ * be sent as it is, where that of `json_build_object` is padded with spaces.
+ */
 export function buildJsonObject<Selection extends Fields>(
   fields: Selection,
 ): SQL<JsonObject<Selection>> {
-  const pairs = Object.entries(fields).map(([key, field]) => {
+  const columns = Object.entries(fields).map(([key, field]) => {
     const value = is(field, Column) && field.dataType === 'date' ? toIsoTimestamp(field) : field;
-    return sql`${sql.raw(`'${key}'`)}, ${value}`;
+    return sql`${value} AS ${sql.identifier(key)}`;
   });
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  return sql`(SELECT row_to_json(fields) FROM (SELECT ${sql.join(columns, sql`, `)}) AS fields)`;
 }
 
 /** `clauses` starts at FROM and yields at most one row. */

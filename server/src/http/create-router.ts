@@ -1,14 +1,16 @@
-import { contract, type RouteName } from '@vos/domain/contract';
+import { contract, type QueryOf, type RouteName } from '@vos/domain/contract';
 import type { Endpoint } from '@vos/domain/http/endpoint';
 import { IDEMPOTENCY_KEY_HEADER } from '@vos/domain/http/headers';
 import { splitRouteName } from '@vos/domain/http/route-name';
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import { sql } from 'drizzle-orm';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { Context } from '../context';
-import type { Authenticator, Session } from './authenticator';
+import { requireFound } from './api-error';
+import type { Authenticator, Selector, Session } from './authenticator';
 import { normalizeClientAddress } from './client-address';
 import { readBearerToken, verifyStaffKey } from './credentials';
 import { buildRouteSchema, getSuccessStatus } from './route-schema';
-import type { FileResponse, PublicRequest, RouteRequest, Router } from './router';
+import type { FileResponse, RouteRequest, Router } from './router';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -62,6 +64,26 @@ export function createRouter(
 ): Router {
   app.decorateRequest('session', null);
 
+  function registerRead<Row>(
+    name: RouteName,
+    select: Selector<Row>,
+    toPayload: (row: Row, reply: FastifyReply, now: Date) => unknown,
+  ): void {
+    const read = authenticator.prepareRead(name, select);
+    registerRoute(app, name, {
+      // A missing token is refused before validation, as on every other route.
+      onRequest(request, _reply, done) {
+        readBearerToken(request);
+        done();
+      },
+      async handler(request, reply) {
+        const now = clock.now();
+        const placeholders = Object.assign({}, request.query, request.params);
+        return toPayload(await read(readBearerToken(request), now, placeholders), reply, now);
+      },
+    });
+  }
+
   return {
     addRoute(name, handle) {
       const endpoint: Endpoint = contract[name];
@@ -89,20 +111,20 @@ export function createRouter(
     },
 
     addRead(name, select, toResponse) {
-      const read = authenticator.prepareRead(name, select);
-      registerRoute(app, name, {
-        // A missing token is refused before validation, as on every other route.
-        onRequest(request, _reply, done) {
-          readBearerToken(request);
-          done();
+      registerRead(name, select, (row, { request }, now) =>
+        toResponse(row, { query: request.query as QueryOf<typeof name>, now }),
+      );
+    },
+
+    addDirectRead(name, select) {
+      registerRead(
+        name,
+        (userId) => sql<string | null>`${select(userId)}::text`,
+        (json, reply) => {
+          reply.type('application/json; charset=utf-8');
+          return requireFound(json);
         },
-        async handler(request) {
-          const now = clock.now();
-          const placeholders = { ...(request.query as object), ...(request.params as object) };
-          const row = await read(readBearerToken(request), now, placeholders);
-          return toResponse(row, toRouteRequest(request, now) satisfies PublicRequest<typeof name>);
-        },
-      });
+      );
     },
   };
 }

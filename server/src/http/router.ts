@@ -37,6 +37,12 @@ export type RouteHandler<Name extends RouteName> = (
   request: RouteRequest<Name>,
 ) => RouteResponse<Name> | Promise<RouteResponse<Name>>;
 
+/** Accepts only a selection with exactly the response's fields, at every depth. */
+type ExactSelector<Row, Response> = Selector<Row | null> &
+  ([Row, Response] extends [Response, Row] ? unknown : never);
+
+type ReadRequest<Name extends RouteName> = Pick<PublicRequest<Name>, 'query' | 'now'>;
+
 /** Binds the contract's endpoints to use cases. A route needs a session unless its `access` differs. */
 export interface Router {
   addRoute<Name extends RouteName>(name: Name, handle: RouteHandler<Name>): void;
@@ -48,6 +54,15 @@ export interface Router {
   addRead<Name extends RouteName, Row>(
     name: Name,
     select: Selector<Row>,
-    toResponse: (row: Row, request: PublicRequest<Name>) => NoInfer<ResponseOf<Name>>,
+    toResponse: (row: Row, request: ReadRequest<Name>) => NoInfer<ResponseOf<Name>>,
+  ): void;
+
+  /**
+   * Like `addRead`, for a selection that is the whole response, or null for NOT_FOUND. PostgreSQL's
+   * JSON is sent unparsed, so the compiler, not a filter, keeps out fields that the contract lacks.
+   */
+  addDirectRead<Name extends RouteName, Row>(
+    name: Name,
+    select: ExactSelector<Row, ResponseOf<Name>>,
   ): void;
 }

@@ -3,6 +3,6 @@ import { selectHome } from './select-home';
 
 export const homeFeature: Feature = {
   registerRoutes(router) {
-    router.addRead('GET /home', selectHome, (home) => home);
+    router.addDirectRead('GET /home', selectHome);
   },
 };

@@ -1,5 +1,4 @@
 import type { Feature } from '../../feature';
-import { requireFound } from '../../http/api-error';
 import { confirmEmail } from './confirm-email';
 import { requestEmailCode } from './request-email-code';
 import { selectProfile } from './select-profile';
@@ -8,7 +7,7 @@ import { updateProfile } from './update-profile';
 export const profileFeature: Feature = {
   registerRoutes(router, context) {
     const { db } = context;
-    router.addRead('GET /me', selectProfile, requireFound);
+    router.addDirectRead('GET /me', selectProfile);
     router.addRoute('PATCH /me', ({ userId, body: { name, language, mutedCategories } }) =>
       updateProfile(db, userId, { name, language, mutedCategories }),
     );

@@ -1,5 +1,4 @@
 import type { Feature } from '../../feature';
-import { requireFound } from '../../http/api-error';
 import { cancelRequest } from './cancel-request';
 import { eraseOldLocations } from './erase-old-locations';
 import { requestHelp } from './request-help';
@@ -10,7 +9,7 @@ const EDITABLE_COLUMNS = 'status, eta_min, responder_name, responder_phone';
 export const roadsideFeature: Feature = {
   registerRoutes(router, context) {
     router.addRoute('POST /roadside-requests', (request) => requestHelp(context, request));
-    router.addRead('GET /roadside-requests/:id', selectRequest, requireFound);
+    router.addDirectRead('GET /roadside-requests/:id', selectRequest);
     router.addRoute('POST /roadside-requests/:id/cancel', (request) =>
       cancelRequest(context, request),
     );

@@ -41,7 +41,7 @@ export const serviceFeature: Feature = {
     );
 
     router.addRead('GET /appointments', selectAppointmentPage, toPage);
-    router.addRead('GET /appointments/:id', selectAppointment, requireFound);
+    router.addDirectRead('GET /appointments/:id', selectAppointment);
     router.addRoute('POST /appointments', prepareBookAppointment(context));
     router.addRoute('POST /appointments/:id/reschedule', (request) =>
       rescheduleAppointment(context, request),

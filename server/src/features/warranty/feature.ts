@@ -25,7 +25,7 @@ export const warrantyFeature: Feature = {
     router.addRead('GET /vehicles/:id/warranty-plans', selectEligibilityFacts, (vehicle, { now }) =>
       listOffers(requireFound(vehicle), now),
     );
-    router.addRead('GET /warranty-purchases/:id', selectPurchase, requireFound);
+    router.addDirectRead('GET /warranty-purchases/:id', selectPurchase);
     router.addRoute('POST /warranty-purchases', (request) => createPurchase(context, request));
     router.addRoute('POST /warranty-purchases/:id/confirm', (request) =>
       checkPayment(context, request, { isCancelled: false }),
