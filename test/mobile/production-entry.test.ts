@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native/pure';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { nativeNetwork, PUSH_TOKEN } from '../fakes/native/http';
 import { createPickerResult, ExponentImagePicker } from '../fakes/native/images';
 import { PHONE_POSITION } from '../fakes/native/install-native-modules';
@@ -8,8 +8,10 @@ import {
   fillField,
   loadProductionEntry,
   mountApp,
+  pressBackButton,
   pressControl,
   restartApp,
+  tapPush,
 } from '../support/phone/phone-app';
 import { startBackendProcess } from '../support/phone/start-backend-process';
 import { waitUntil } from '../support/wait-until';
@@ -45,6 +47,11 @@ async function openCameraForPanCard() {
 async function confirmPhoto() {
   await pressControl('Next');
   await pressControl(/^Upload( anyway)?$/);
+}
+
+async function openRoadsideSheet() {
+  await pressControl('Roadside assistance');
+  await screen.findByText('Near Lonavala, Maharashtra');
 }
 
 async function bookService() {
@@ -175,8 +182,7 @@ test('a confirmation by staff arrives over the WebSocket', async () => {
 
 test("a roadside request carries the phone's position", async () => {
   await signIn();
-  await pressControl('Roadside assistance');
-  await screen.findByText('Near Lonavala, Maharashtra');
+  await openRoadsideSheet();
 
   await pressControl('Flat tyre', 'radio');
   await pressControl('Request help');
@@ -186,16 +192,38 @@ test("a roadside request carries the phone's position", async () => {
   expect(rows).toMatchObject([{ status: 'OPEN', issue: 'FLAT_TYRE', ...PHONE_POSITION }]);
 });
 
+test("the roadside sheet's title gets the screen reader's focus", async () => {
+  await signIn();
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+
+  await openRoadsideSheet();
+
+  const [title, eventType] = await waitUntil(
+    () => AccessibilityInfo.sendAccessibilityEvent.mock.lastCall,
+  );
+  expect([title.props.children, eventType]).toEqual(['Roadside assistance', 'focus']);
+});
+
 if (Platform.OS === 'android') {
   test('the back button closes the roadside sheet', async () => {
     await signIn();
-    await pressControl('Roadside assistance');
-    await screen.findByText('Near Lonavala, Maharashtra');
+    await openRoadsideSheet();
 
-    DeviceEventEmitter.emit('hardwareBackPress');
+    pressBackButton();
 
-    await waitUntil(() => !screen.queryByText('What happened?'));
-    expect(screen.getByRole('button', { name: 'Roadside assistance' })).toBeTruthy();
+    expect(await screen.findByRole('button', { name: 'Roadside assistance' })).toBeTruthy();
+  });
+
+  test('the back button returns to the roadside sheet from the screen of a push', async () => {
+    await signIn();
+    await openRoadsideSheet();
+    tapPush({ screen: 'VehicleDetail', id: owner.vehicle.id });
+    await screen.findByText('Standard warranty');
+
+    pressBackButton();
+
+    await waitUntil(() => !screen.queryByText('Standard warranty'));
+    expect(screen.getByText('What happened?')).toBeTruthy();
   });
 }
 

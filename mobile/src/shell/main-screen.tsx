@@ -1,24 +1,23 @@
-import type { PropsWithChildren } from 'react';
 import { useCaptureRecovery } from '../features/documents/use-capture-recovery';
 import { useHome } from '../features/home/queries';
 import { useProfileLanguage } from '../features/profile/use-profile-language';
 import { usePushRegistration } from '../features/push/use-push-registration';
 import { RoadsideSheetProvider } from '../features/roadside/sheet-provider';
+import { useHasIdled } from '../ui/deferred';
 import { TabNavigator } from './tab-navigator';
 
-/** A component, so that a change of its data or connection state renders no tab. */
-function SessionScope({ children }: PropsWithChildren) {
+/** Mounted for the whole session, so it also hosts the hooks that run once per launch. */
+export function MainScreen() {
+  const home = useHome().data;
+  // The other tabs render in advance, but after Home's pictures and the roadside sheet.
+  const rendersAllTabs = useHasIdled();
   useProfileLanguage();
   usePushRegistration();
   useCaptureRecovery();
-  return <RoadsideSheetProvider home={useHome().data}>{children}</RoadsideSheetProvider>;
-}
 
-/** The bottom of the stack. It is mounted for the whole session, so it hosts the hooks that run once per launch. */
-export function MainScreen() {
   return (
-    <SessionScope>
-      <TabNavigator />
-    </SessionScope>
+    <RoadsideSheetProvider home={home}>
+      <TabNavigator rendersAllTabs={rendersAllTabs} />
+    </RoadsideSheetProvider>
   );
 }

@@ -5,6 +5,7 @@ import {
 import CarFront from 'lucide-react-native/icons/car-front';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProfileScreen } from '../features/account/profile-screen';
@@ -14,7 +15,6 @@ import { profileStrings } from '../features/profile/strings';
 import { vehicleStrings } from '../features/vehicles/strings';
 import { VehiclesScreen } from '../features/vehicles/vehicles-screen';
 import { useLanguage } from '../i18n/use-strings';
-import { useHasIdled } from '../ui/deferred';
 import { Icon, type IconGlyph } from '../ui/icon';
 import { Text } from '../ui/text';
 import { typeScale } from '../ui/theme';
@@ -43,13 +43,15 @@ function buildTabOptions(title: string, glyph: IconGlyph): BottomTabNavigationOp
   };
 }
 
-export function TabNavigator() {
+export const TabNavigator = memo(function TabNavigator({
+  rendersAllTabs,
+}: {
+  rendersAllTabs: boolean;
+}) {
   const language = useLanguage();
   const labelHeight =
     typeScale.tag.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const height = HEIGHT_WITHOUT_LABEL + labelHeight + useSafeAreaInsets().bottom;
-  // The other tabs render in advance, but after Home's pictures and the roadside sheet.
-  const rendersAllTabs = useHasIdled();
 
   return (
     <Tabs.Navigator
@@ -77,4 +79,4 @@ export function TabNavigator() {
       />
     </Tabs.Navigator>
   );
-}
+});

@@ -1,32 +1,30 @@
 import { startTransition, useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Calls `callback` once a frame has been drawn. Returns a function that cancels. */
-function runAfterPaint(callback: () => void): () => void {
-  // The first callback precedes the next frame, and the second follows it.
-  let requestId = requestAnimationFrame(() => {
-    requestId = requestAnimationFrame(callback);
-  });
-  return () => cancelAnimationFrame(requestId);
-}
-
 /** False until a frame has been drawn. A `useDeferredValue` render can run before that frame. */
 export function useHasPainted(): boolean {
   const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => runAfterPaint(() => setHasPainted(true)), []);
+
+  useEffect(() => {
+    // The first callback precedes the next frame, and the second follows it.
+    let requestId = requestAnimationFrame(() => {
+      requestId = requestAnimationFrame(() => setHasPainted(true));
+    });
+    return () => cancelAnimationFrame(requestId);
+  }, []);
+
   return hasPainted;
 }
 
-/** False until the work that follows the first paint is done. A tap interrupts the resulting render. */
+/** False until the renders that follow the first paint are done. A tap interrupts the resulting render. */
 export function useHasIdled(): boolean {
+  const hasPainted = useHasPainted();
   const [hasIdled, setHasIdled] = useState(false);
 
   useEffect(() => {
-    let cancel = runAfterPaint(() => {
-      const requestId = requestIdleCallback(() => startTransition(() => setHasIdled(true)));
-      cancel = () => cancelIdleCallback(requestId);
-    });
-    return () => cancel();
-  }, []);
+    if (!hasPainted) return;
+    const requestId = requestIdleCallback(() => startTransition(() => setHasIdled(true)));
+    return () => cancelIdleCallback(requestId);
+  }, [hasPainted]);
 
   return hasIdled;
 }

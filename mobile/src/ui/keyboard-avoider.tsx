@@ -3,11 +3,12 @@ import { Keyboard, View, type KeyboardEvent } from 'react-native';
 
 /** The screen position of the keyboard's top edge, or undefined while it is hidden. */
 function useKeyboardTop(): number | undefined {
-  const [top, setTop] = useState(Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined);
+  const [lastEvent, setLastEvent] = useState<{ top: number | undefined }>();
 
   useEffect(() => {
-    const handleShow = (event: KeyboardEvent) => setTop(event.endCoordinates.screenY);
-    const handleHide = () => setTop(undefined);
+    const handleShow = (event: KeyboardEvent) =>
+      setLastEvent({ top: event.endCoordinates.screenY });
+    const handleHide = () => setLastEvent({ top: undefined });
     const animateLayout = (event: KeyboardEvent) => Keyboard.scheduleLayoutAnimation(event);
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', handleShow),
@@ -20,7 +21,9 @@ function useKeyboardTop(): number | undefined {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return top;
+  if (lastEvent) return lastEvent.top;
+  // Not an initial state, which would go stale inside a hidden `Activity`, where nothing listens.
+  return Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
 }
 
 /**

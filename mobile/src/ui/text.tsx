@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof typeScale;
   color?: ColorName;
   align?: 'center' | 'right';

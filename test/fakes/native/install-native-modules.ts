@@ -36,7 +36,9 @@ function createExpoModules(apiUrl) {
     }),
     ExpoNotificationPermissionsModule: { getPermissionsAsync: grantPermission },
     ExpoNotificationsEmitter: createEmitter({
+      __expo_module_name__: 'ExpoNotificationsEmitter',
       getLastNotificationResponse: () => null,
+      clearLastNotificationResponse: jest.fn(),
     }),
     NotificationsServerRegistrationModule: {
       getInstallationIdAsync: async () => randomUUID(),

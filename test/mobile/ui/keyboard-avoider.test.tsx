@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Activity } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 import { KeyboardAvoider } from '../../../mobile/src/ui/keyboard-avoider';
 
@@ -27,6 +28,22 @@ test('a keyboard that stayed open from the previous screen is avoided', () => {
   renderWithHeight(700);
 
   expect(screen.root).toHaveStyle({ paddingBottom: 280 });
+});
+
+test('a keyboard that closed while the view was hidden is not avoided', () => {
+  const buildView = (mode) => (
+    <Activity mode={mode}>
+      <KeyboardAvoider />
+    </Activity>
+  );
+  showKeyboard(420);
+  render(buildView('hidden'));
+  hideKeyboard();
+
+  screen.rerender(buildView('visible'));
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { y: 0, height: 700 } } });
+
+  expect(screen.root).toHaveStyle({ paddingBottom: 0 });
 });
 
 test('a view that ends above the keyboard gets no padding', () => {

@@ -1,7 +1,7 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { Profiler } from 'react';
-import { AppRegistry, View } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, View } from 'react-native';
 import { installNativeModules } from '../../fakes/native/install-native-modules';
 import { installPhoneGlobals } from './install-phone-globals';
 
@@ -61,6 +61,19 @@ export function restartApp() {
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressBackButton() {
+  DeviceEventEmitter.emit('hardwareBackPress');
+}
+
+export function tapPush(data) {
+  const emitter = jest
+    .requireMock('expo-modules-core')
+    .requireNativeModule('ExpoNotificationsEmitter');
+  emitter.emit('onDidReceiveNotificationResponse', {
+    notification: { request: { content: { data } } },
+  });
 }
 
 export async function fillField(label, text) {

@@ -1,11 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Home } from '@vos/domain/home/contract';
 import type { Vehicle } from '@vos/domain/vehicles/contract';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useApi, useConnection } from '../../api/context';
 import { useStrings } from '../../i18n/use-strings';
-import { useCrashReporter } from '../crash-reports/crash-reporter';
 import { getVehicleListQuery } from '../vehicles/queries';
 import { CallOnlyContent, type CallOnlyReason } from './call-only-content';
 import { RequestForm } from './request-form';
@@ -48,9 +47,6 @@ export function RoadsideSheet({ home, onClose, onShowStatus }: RoadsideSheetProp
     vehicles?.find(({ id }) => id === flow.snapshot.context.vehicleId) ?? vehicles?.[0];
   const liveRequest = home?.roadsideRequests.find(({ vehicleId }) => vehicleId === vehicle?.id);
   const callOnlyReason = getCallOnlyReason(flow.snapshot, hasNetwork, vehicles);
-
-  const { addTrailEntry } = useCrashReporter();
-  useEffect(() => addTrailEntry('RoadsideSheet'), [addTrailEntry]);
 
   return (
     <SheetFrame

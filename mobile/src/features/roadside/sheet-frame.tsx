@@ -11,6 +11,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radii, spacing, useColors } from '../../ui/theme';
 import { useHardwareBack } from '../../ui/use-hardware-back';
+import { useScreenReaderFocus } from '../../ui/use-screen-reader-focus';
 
 interface SheetFrameProps extends PropsWithChildren {
   title: string;
@@ -28,6 +29,7 @@ export function SheetFrame({ title, footer, scrollRef, onClose, children }: Shee
   const t = useStrings(commonStrings);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const titleRef = useScreenReaderFocus();
   const sheetStyle = { backgroundColor: colors.background, marginTop: insets.top + spacing.md };
   // A tapped push opens its screen above the sheet, and the back button then belongs to that screen.
   useHardwareBack(onClose, useIsFocused());
@@ -42,7 +44,7 @@ export function SheetFrame({ title, footer, scrollRef, onClose, children }: Shee
             contentContainerStyle={styles.content}
           >
             <Row justify="space-between" style={styles.header}>
-              <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+              <Text ref={titleRef} variant="title" role="heading" maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
               <IconButton icon={X} label={t('close')} onPress={onClose} />

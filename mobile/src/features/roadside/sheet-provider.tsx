@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home } from '@vos/domain/home/contract';
-import { Activity, useState, type PropsWithChildren } from 'react';
+import { Activity, useCallback, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../../lib/create-required-context';
 import { useHasPainted } from '../../ui/deferred';
+import { useCrashReporter } from '../crash-reports/crash-reporter';
 import { RoadsideSheet } from './roadside-sheet';
 import type { RoadsideStatusParams } from './roadside-status-screen';
 
@@ -23,6 +24,7 @@ export { useOpenRoadsideSheet };
  */
 export function RoadsideSheetProvider({ home, children }: PropsWithChildren<SheetData>) {
   const navigation = useNavigation();
+  const { addTrailEntry } = useCrashReporter();
   const hasPainted = useHasPainted();
   // Fixed at opening, so that a refresh of Home moves no target.
   const [openedData, setOpenedData] = useState<SheetData>();
@@ -30,7 +32,16 @@ export function RoadsideSheetProvider({ home, children }: PropsWithChildren<Shee
   const isOpen = openedData !== undefined;
   const sheetHome = isOpen ? openedData.home : home;
 
+  const openSheet = useCallback(
+    (data: SheetData) => {
+      addTrailEntry('RoadsideSheet');
+      setOpenedData(data);
+    },
+    [addTrailEntry],
+  );
+
   function closeSheet(): void {
+    addTrailEntry('Home');
     Keyboard.dismiss();
     setOpenedData(undefined);
     setCloseCount((count) => count + 1);
@@ -42,7 +53,7 @@ export function RoadsideSheetProvider({ home, children }: PropsWithChildren<Shee
   }
 
   return (
-    <OpenSheetContext value={setOpenedData}>
+    <OpenSheetContext value={openSheet}>
       <View aria-hidden={isOpen} collapsable={false} style={styles.background}>
         {children}
       </View>
