@@ -73,6 +73,18 @@ function ExitSheet({ send }: Pick<StepProps, 'send'>) {
   );
 }
 
+/**
+ * Makes the header's arrow, Android's back button and iOS's swipe go back one step. A component,
+ * because `usePreventRemove` renders its caller again on mount.
+ */
+function BackInterceptor({
+  isEnabled,
+  send,
+}: Pick<StepProps, 'send'> & { isEnabled: boolean }): null {
+  usePreventRemove(isEnabled, () => send({ type: 'BACK' }));
+  return null;
+}
+
 export function BookServiceWizard({
   start,
   vehicles,
@@ -89,9 +101,6 @@ export function BookServiceWizard({
   const isDone = state.status === 'done';
   const { appointmentId, isConfirmingExit } = state.context;
 
-  // The header's arrow, Android's back button and iOS's swipe all go back one step.
-  usePreventRemove(!isDone, () => send({ type: 'BACK' }));
-
   useEffect(() => {
     if (appointmentId)
       navigation.dispatch(StackActions.replace('AppointmentDetail', { id: appointmentId }));
@@ -100,6 +109,7 @@ export function BookServiceWizard({
 
   return (
     <>
+      <BackInterceptor isEnabled={!isDone} send={send} />
       <CurrentStep state={state} send={send} vehicles={vehicles} />
       {isConfirmingExit && !isDone && <ExitSheet send={send} />}
     </>
