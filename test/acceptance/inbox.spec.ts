@@ -53,3 +53,23 @@ describeInBothLanguages((language) => {
     await expect(phone.getButton(t('inbox'))).toHaveAccessibleName(t('inbox'));
   });
 });
+
+test('a tapped push marks the notifications of its record as read, and no others', async ({
+  phone,
+  backend,
+  customer,
+}) => {
+  const booking = await createLinkedBooking(backend, customer);
+  const otherBooking = await createLinkedBooking(backend, customer);
+  await moveBooking(backend, booking, 'ALLOTTED');
+  await moveBooking(backend, otherBooking, 'ALLOTTED');
+  const listNotifications = async () => (await customer.get('/notifications')).body.items;
+  await phone.signIn(customer);
+
+  await phone.tapPush({ data: { screen: 'BookingDetail', id: booking.id } });
+
+  await expect.poll(listNotifications).toMatchObject([
+    { data: { id: otherBooking.id }, isRead: false },
+    { data: { id: booking.id }, isRead: true },
+  ]);
+});

@@ -11,6 +11,7 @@ import { bookingDetailScreens } from '../features/booking-detail/screens';
 import { bookingScreens } from '../features/bookings/screens';
 import { useCrashReporter } from '../features/crash-reports/crash-reporter';
 import { documentScreens } from '../features/documents/screens';
+import { useMarkTargetRead } from '../features/notifications/queries';
 import { notificationScreens } from '../features/notifications/screens';
 import { privacyScreens } from '../features/privacy/screens';
 import { profileScreens } from '../features/profile/screens';
@@ -53,12 +54,14 @@ export function RootNavigator({ target, setTarget }: PendingTarget) {
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
   const { addTrailEntry } = useCrashReporter();
+  const markTargetRead = useMarkTargetRead().mutate;
 
   useEffect(() => {
     if (!isReady || !target) return;
     navigationRef.navigate(target.screen, { id: target.id });
+    if (target.isFromPush) markTargetRead(target);
     setTarget(undefined);
-  }, [isReady, target, setTarget, navigationRef]);
+  }, [isReady, target, setTarget, navigationRef, markTargetRead]);
 
   function recordScreen(): void {
     const route = navigationRef.getCurrentRoute();

@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import type { NotificationTarget } from '@vos/domain/notifications/target';
 import { useApi } from '../../api/context';
 import { offsetPaging } from '../../api/paging';
 import { refreshQueries } from '../../api/query-client';
@@ -38,5 +39,20 @@ export function useMarkRead() {
     mutationFn: ({ id, includeOlder }: { id: string; includeOlder?: boolean }) =>
       api.callRoute('PUT /notifications/:id/read', { params: { id }, body: { includeOlder } }),
     onSuccess: () => refreshQueries(queryClient, 'notification'),
+  });
+}
+
+/** A push holds no notification's id, so this marks the recent ones that open the same record. */
+export function useMarkTargetRead() {
+  const api = useApi();
+  const markRead = useMarkRead().mutateAsync;
+  return useMutation({
+    async mutationFn(target: NotificationTarget) {
+      const { items } = await api.callRoute('GET /notifications', { query: { offset: 0 } });
+      const unread = items.filter(
+        ({ isRead, data }) => !isRead && data.screen === target.screen && data.id === target.id,
+      );
+      await Promise.all(unread.map(({ id }) => markRead({ id })));
+    },
   });
 }
