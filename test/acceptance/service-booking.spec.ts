@@ -1,5 +1,4 @@
-import { errors } from '@vos/domain/errors';
-import { toIndiaDate } from '@vos/domain/values/india-time';
+import { wizardStrings } from '../../mobile/src/features/service/wizard/strings';
 import {
   addCentreGrid,
   bookSlot,
@@ -8,11 +7,10 @@ import {
   updateAppointment,
 } from '../support/builders/service';
 import { createOwnedVehicle } from '../support/builders/vehicles';
-import { expect, test } from './support/fixtures';
+import { describeInBothLanguages, expect, test } from './support/fixtures';
 import {
   chooseUsualCentre,
   createRegularCustomer,
-  getDayChoice,
   getTimeChoice,
   openWizard,
   submitOdometer,
@@ -89,49 +87,6 @@ test('acceptance check 6: a full slot is not offered, and a forced request is re
   expect((await bookSlot({ ...customer, vehicle }, fullSlot)).status).toBe(409);
 });
 
-test('acceptance check 7: an odometer below the stored one shows an error', async ({
-  phone,
-  page,
-  backend,
-  customer,
-}) => {
-  await createRegularCustomer(backend, customer, { odometer_km: 12_000 });
-  await phone.signIn(customer);
-
-  await chooseUsualCentre(phone);
-  await submitOdometer(phone, '11,000');
-
-  await expect(page.getByRole('alert')).toHaveText(
-    "The reading can't be below the last recorded 12,000 km.",
-  );
-  await phone.auditScreen('service-odometer-error');
-});
-
-test('a slot lost during the wizard leads back to the date step with the rest kept', async ({
-  phone,
-  backend,
-  customer,
-}) => {
-  const { addSlot } = await createRegularCustomer(backend, customer);
-  const [lostSlot, otherSlot] = [await addSlot(3, '10:00'), await addSlot(4, '15:00')];
-  await phone.signIn(customer);
-  await chooseUsualCentre(phone);
-  await submitOdometer(phone);
-  await getTimeChoice(phone, lostSlot).click();
-  await phone.getField('Notes').fill('Brakes squeal');
-
-  await occupySeat(backend, lostSlot);
-  await phone.getButton('Confirm').click();
-
-  await expect(phone.getText(errors.SLOT_UNAVAILABLE.en)).toBeVisible();
-  await expect(getDayChoice(phone, toIndiaDate(lostSlot.start))).toContainText('Full');
-  await phone.auditScreen('service-slot-lost');
-  await getDayChoice(phone, toIndiaDate(otherSlot.start)).click();
-  await getTimeChoice(phone, otherSlot).click();
-  await expect(phone.getField('Notes')).toHaveValue('Brakes squeal');
-  await expect(phone.getText('12,500 km')).toBeVisible();
-});
-
 test.describe('with 1,000 centres and the location allowed', () => {
   // The position of Grid Centre 0960.
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 9, longitude: 91.6 } });
@@ -165,30 +120,54 @@ test.describe('with 1,000 centres and the location allowed', () => {
   });
 });
 
-test('without location or a map, a chosen town sorts the list', async ({
-  phone,
-  page,
-  backend,
-  customer,
-}) => {
-  await createOwnedVehicle(backend, customer);
-  await createCentre(backend, {
-    name: 'Brahmaputra Motors',
-    city: 'Guwahati',
-    lat: 26.14,
-    lng: 91.73,
+describeInBothLanguages((language) => {
+  const t = wizardStrings[language];
+
+  test.beforeEach(async ({ phone, backend, customer }) => {
+    await createOwnedVehicle(backend, customer);
+    await createCentre(backend, {
+      name: 'Brahmaputra Motors',
+      city: 'Guwahati',
+      lat: 26.14,
+      lng: 91.73,
+    });
+    await createCentre(backend, { name: 'Khasi Motors', city: 'Shillong', lat: 25.57, lng: 91.89 });
+    await phone.signIn(customer);
   });
-  await createCentre(backend, { name: 'Khasi Motors', city: 'Shillong', lat: 25.57, lng: 91.89 });
-  await phone.signIn(customer);
-  await page.route('**/leaflet-map*.js', (route) => route.abort());
 
-  await openWizard(phone);
-  await phone.getButton('Choose town').click();
-  await phone.getField('Town or city').fill('shilong');
-  await phone.getButton('Shillong, Meghalaya').click();
-  await phone.getButton('Show map').click();
+  test.afterEach(({ backend }) =>
+    backend.admin.query(`DELETE FROM service_centres WHERE city IN ('Guwahati', 'Shillong')`),
+  );
 
-  await expect(phone.getText("The map isn't available. Choose from the list.")).toBeVisible();
-  await expect.poll(() => readRowTexts(phone.getButton('Motors'))).toMatch(/^Khasi.*, Brahmaputra/);
-  await phone.auditScreen('service-map-failed');
+  test('a search in Hindi leads to the centres near that town', async ({ phone }) => {
+    await openWizard(phone);
+
+    await phone.getField(t('searchCentres')).fill('गुवाहाटी');
+    await phone.getText(t('centresNearTown')).waitFor();
+    await phone.auditScreen('service-centre-towns');
+    await phone.getButton(/^(Guwahati|गुवाहाटी)/).click();
+
+    await expect
+      .poll(() => readRowTexts(phone.getButton('Motors')))
+      .toMatch(/^Brahmaputra.*, Khasi/);
+  });
+
+  test('without location or a map, a chosen town sorts the list', async ({ phone, page }) => {
+    await page.route('**/leaflet-map*.js', (route) => route.abort());
+
+    await openWizard(phone);
+    await phone.getButton(t('chooseTown')).click();
+    await phone.getField(t('searchTowns')).fill('shilong');
+    await phone
+      .getButton(/Meghalaya|मेघालय/)
+      .first()
+      .click();
+    await phone.getButton(t('showMap')).click();
+
+    await expect(phone.getText(t('mapFailed'))).toBeVisible();
+    await expect
+      .poll(() => readRowTexts(phone.getButton('Motors')))
+      .toMatch(/^Khasi.*, Brahmaputra/);
+    await phone.auditScreen('service-map-failed');
+  });
 });

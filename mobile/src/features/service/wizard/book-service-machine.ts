@@ -1,3 +1,4 @@
+import type { Place } from '@vos/domain/places/places';
 import type { ServiceType } from '@vos/domain/service/appointment';
 import type { Appointment, ServiceCentre } from '@vos/domain/service/schemas';
 import { SECOND_MS } from '@vos/domain/values/duration';
@@ -9,14 +10,13 @@ import { getFailureCode, type FailureCode } from '../../../api/failure';
 import {
   buildBookingRequest,
   toOrigin,
-  type Origin,
   type WizardContext,
   type WizardInput,
 } from './wizard-context';
 
 export type WizardEvent =
   | { type: 'SELECT_VEHICLE'; vehicle: Vehicle }
-  | { type: 'SELECT_TOWN'; origin: Origin }
+  | { type: 'SELECT_TOWN'; town: Place }
   | { type: 'SELECT_CENTRE'; centre: ServiceCentre }
   | { type: 'EDIT'; changes: { serviceType?: ServiceType; odometerText?: string; notes?: string } }
   | { type: 'SUBMIT_ODOMETER'; odometerKm: number; storedKm: number }
@@ -59,6 +59,12 @@ export const bookServiceMachine = setup({
     ],
     // Reached only from the first step, since each later one handles BACK itself.
     BACK: { actions: raise({ type: 'EXIT' }) },
+    SELECT_TOWN: {
+      target: '.centre.located',
+      actions: assign({
+        origin: ({ event: { town } }) => ({ lat: town.lat, lng: town.lng, town }),
+      }),
+    },
     STAY: { actions: assign({ isConfirmingExit: false }) },
   },
   states: {
@@ -118,7 +124,6 @@ export const bookServiceMachine = setup({
     },
     town: {
       on: {
-        SELECT_TOWN: { target: 'centre', actions: assign({ origin: ({ event }) => event.origin }) },
         USE_LOCATION: { target: 'centre', actions: assign({ origin: undefined }) },
         BACK: 'centre',
       },

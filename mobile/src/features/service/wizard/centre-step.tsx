@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
+import type { Place } from '@vos/domain/places/places';
 import { MAX_NAME_LENGTH } from '@vos/domain/values/limits';
 import { normalizeTypedText } from '@vos/domain/values/typed-text';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useStrings } from '../../../i18n/use-strings';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { EmptyState } from '../../../ui/empty-state';
 import { Row, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { QueryContent } from '../../../ui/query-content';
@@ -19,6 +18,7 @@ import { spacing } from '../../../ui/theme';
 import { useCentreList } from '../queries';
 import { CentreMap } from './centre-map';
 import { CentreSummary } from './centre-summary';
+import { NoCentres } from './no-centres';
 import { StepScreen, type StepProps } from './step-screen';
 import { wizardStrings } from './strings';
 import { useDebouncedValue } from './use-debounced-value';
@@ -56,6 +56,11 @@ export function CentreStep({
     ? [lastUsed, ...centres.filter(({ id }) => id !== lastUsed.id)]
     : centres;
 
+  function selectTown(town: Place): void {
+    setSearchText('');
+    send({ type: 'SELECT_TOWN', town });
+  }
+
   const header = (
     <Stack gap="md">
       <TextField
@@ -87,7 +92,7 @@ export function CentreStep({
       <QueryContent query={query}>
         {() =>
           centres.length === 0 ? (
-            <EmptyState icon={SearchX} title={t('noCentresTitle')} text={t('noCentresText')} />
+            <NoCentres search={search} onSelectTown={selectTown} />
           ) : (
             <>
               {isMapShown && <CentreMap centres={centres} context={context} send={send} />}

@@ -49,9 +49,7 @@ export function TownStep({ send }: StepProps) {
           <ListRow
             key={town.id}
             title={formatPlace(town, language)}
-            onPress={() =>
-              send({ type: 'SELECT_TOWN', origin: { lat: town.lat, lng: town.lng, town } })
-            }
+            onPress={() => send({ type: 'SELECT_TOWN', town })}
           />
         ))}
       </Card>

@@ -11,7 +11,7 @@ import type { LocationResult, Locator } from '../../../ports/locator';
 type BookingRequest = RequestInput<'POST /appointments'>;
 
 /** Where distances are measured from: a chosen `town`, or else the phone. */
-export type Origin = Position & { town?: Place };
+type Origin = Position & { town?: Place };
 
 /** The answers that are known when the wizard opens. */
 export interface WizardStart {
