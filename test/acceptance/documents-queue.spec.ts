@@ -1,10 +1,11 @@
 import sharp from 'sharp';
+import { documentStrings } from '../../mobile/src/features/documents/strings';
 import { createLinkedBooking } from '../support/builders/bookings';
 import { readDocumentRow, readStoredImage } from '../support/builders/documents';
 import { signInCustomer } from '../support/customers';
 import { drawNoise, drawQuadrants } from '../support/images';
 import { openDocuments, submitPanCard } from './support/documents';
-import { expect, test } from './support/fixtures';
+import { describeInBothLanguages, expect, test } from './support/fixtures';
 
 let booking, uploadUrls;
 test.beforeEach(async ({ phone, backend, customer }) => {
@@ -73,24 +74,33 @@ test('a queued photo outlasts an expired session, and is sent after the next sig
   await expect.poll(() => readDocumentRow(backend, booking)).toMatchObject({ status: 'UPLOADED' });
 });
 
-test('an upload of over 10 s finishes in one attempt at 256 kbit/s', async ({ phone, backend }) => {
-  const bytesPerSecond = 256_000 / 8;
-  const session = await phone.page.context().newCDPSession(phone.page);
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 300,
-    uploadThroughput: bytesPerSecond,
-    downloadThroughput: bytesPerSecond,
+describeInBothLanguages((language) => {
+  const t = documentStrings[language];
+
+  test('an upload of over 10 s finishes in one attempt at 256 kbit/s', async ({
+    phone,
+    backend,
+  }) => {
+    const bytesPerSecond = 256_000 / 8;
+    const session = await phone.page.context().newCDPSession(phone.page);
+    await session.send('Network.enable');
+    await session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 300,
+      uploadThroughput: bytesPerSecond,
+      downloadThroughput: bytesPerSecond,
+    });
+
+    await submitPanCard(phone, drawNoise(900, 800).jpeg({ quality: 95 }));
+
+    await expect(phone.page.getByRole('progressbar', { name: t('status.SENDING') })).toContainText(
+      /[1-8]\d%/,
+    );
+    const [byteCount] = Object.values(await phone.readStoredFiles()).filter(Number.isInteger);
+    expect(byteCount / bytesPerSecond).toBeGreaterThan(10);
+    await phone.auditScreen('documents-sending');
+    await expect(phone.getText(t('status.UPLOADED'))).toBeVisible({ timeout: 40_000 });
+    expect((await readDocumentRow(backend, booking)).status).toBe('UPLOADED');
+    expect(uploadUrls).toHaveLength(1);
   });
-
-  await submitPanCard(phone, drawNoise(900, 800).jpeg({ quality: 95 }));
-
-  await expect(phone.page.getByRole('progressbar', { name: 'Sending' })).toContainText(/[1-8]\d%/);
-  const [byteCount] = Object.values(await phone.readStoredFiles()).filter(Number.isInteger);
-  expect(byteCount / bytesPerSecond).toBeGreaterThan(10);
-  await phone.auditScreen('documents-sending');
-  await expect(phone.getText('Uploaded')).toBeVisible({ timeout: 40_000 });
-  expect((await readDocumentRow(backend, booking)).status).toBe('UPLOADED');
-  expect(uploadUrls).toHaveLength(1);
 });

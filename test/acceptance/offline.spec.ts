@@ -1,8 +1,12 @@
+import { accountStrings } from '../../mobile/src/features/account/strings';
+import { authStrings } from '../../mobile/src/features/auth/strings';
+import { documentStrings } from '../../mobile/src/features/documents/strings';
+import { profileStrings } from '../../mobile/src/features/profile/strings';
 import { createLinkedBooking, moveBooking } from '../support/builders/bookings';
 import { createAppointment } from '../support/builders/service';
 import { createVehicleWithPlan } from '../support/builders/warranty';
 import { drawCardPhoto, submitPanCard } from './support/documents';
-import { expect, test } from './support/fixtures';
+import { describeInBothLanguages, expect, test } from './support/fixtures';
 import { getBuyButton } from './support/warranty';
 
 test('a cold start offline shows screens that were never opened, with writes disabled', async ({
@@ -68,33 +72,37 @@ test('a server that stops answering undoes the change and disables writes until 
   await expect(toggle).toBeEnabled();
 });
 
-test('signing out offline warns of a queued photo, wipes the phone and ends the session later', async ({
-  phone,
-  backend,
-  customer,
-}) => {
-  const booking = await createLinkedBooking(backend, customer);
-  await customer.delete('/auth/session');
-  await phone.signIn(customer);
-  await phone.waitUntilStored('stageHistory');
-  await phone.goOffline();
-  await phone.launch({ screen: 'Documents', id: booking.id });
-  await submitPanCard(phone, await drawCardPhoto('good'));
-  await phone.getText('Waiting to send').waitFor();
-  await phone.goBack();
+describeInBothLanguages((language) => {
+  const t = accountStrings[language];
 
-  await phone.getTab('Profile').click();
-  await phone.getButton('Sign out').click();
-  await expect(phone.getText(/^1 document photo has not been sent yet/)).toBeVisible();
-  await phone.auditScreen('profile-sign-out-warning');
-  await phone.getButton('Yes, sign out').click();
-  await expect(phone.getField('Mobile number')).toBeVisible();
-  await expect
-    .poll(async () => JSON.stringify(await phone.readStoredFiles()))
-    .not.toContain(customer.id);
+  test('signing out offline warns of a queued photo, wipes the phone and ends the session later', async ({
+    phone,
+    backend,
+    customer,
+  }) => {
+    const booking = await createLinkedBooking(backend, customer);
+    await customer.delete('/auth/session');
+    await phone.signIn(customer);
+    await phone.waitUntilStored('stageHistory');
+    await phone.goOffline();
+    await phone.launch({ screen: 'Documents', id: booking.id });
+    await submitPanCard(phone, await drawCardPhoto('good'));
+    await phone.getText(documentStrings[language]('status.WAITING')).waitFor();
+    await phone.goBack();
 
-  await phone.goOnline();
-  await expect
-    .poll(() => backend.admin.query('SELECT FROM sessions WHERE user_id = $1', [customer.id]))
-    .toMatchObject({ rowCount: 0 });
+    await phone.getTab(profileStrings[language]('title')).click();
+    await phone.getButton(t('signOut')).click();
+    await expect(phone.getText(t('queuedPhotos', { count: 1 }))).toBeVisible();
+    await phone.auditScreen('profile-sign-out-warning');
+    await phone.getButton(t('signOutConfirm')).click();
+    await expect(phone.getField(authStrings[language]('phoneLabel'))).toBeVisible();
+    await expect
+      .poll(async () => JSON.stringify(await phone.readStoredFiles()))
+      .not.toContain(customer.id);
+
+    await phone.goOnline();
+    await expect
+      .poll(() => backend.admin.query('SELECT FROM sessions WHERE user_id = $1', [customer.id]))
+      .toMatchObject({ rowCount: 0 });
+  });
 });

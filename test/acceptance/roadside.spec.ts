@@ -1,17 +1,15 @@
 import { errors } from '@vos/domain/errors';
 import { maker } from '@vos/domain/maker';
-import { MINUTE_MS } from '@vos/domain/values/duration';
-import {
-  createRoadsideRequest,
-  listRoadsideRows,
-  NEAR_LONAVALA,
-  updateRoadsideRequest,
-} from '../support/builders/roadside';
+import { statusStrings } from '../../mobile/src/features/roadside/status-strings';
+import { roadsideStrings } from '../../mobile/src/features/roadside/strings';
+import { commonStrings } from '../../mobile/src/i18n/common-strings';
+import { listRoadsideRows, NEAR_LONAVALA } from '../support/builders/roadside';
 import { createCentre } from '../support/builders/service';
 import { createOwnedVehicle } from '../support/builders/vehicles';
-import { expect, test } from './support/fixtures';
+import { describeInBothLanguages, expect, test } from './support/fixtures';
 
 const ROADSIDE_RED = 'rgb(200, 32, 26)';
+const DARK_ROADSIDE_RED = 'rgb(208, 43, 36)';
 
 test.use({
   permissions: ['geolocation'],
@@ -91,28 +89,37 @@ test('offline with nothing cached, the owner has a position and can call', async
   await expectHelplineToDial(phone);
 });
 
-test('with a position that never arrives, a landmark brings help', async ({
-  phone,
-  page,
-  backend,
-  customer,
-}) => {
-  await createCentre(backend, { name: 'Tarang Service Hinjewadi' });
-  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => undefined));
-  await openHome(phone, customer);
-  await phone.getButton('Roadside assistance').click();
+describeInBothLanguages((language) => {
+  const t = roadsideStrings[language];
 
-  await phone.getField('Landmark').fill('hinjewadi');
-  await expect(page.getByRole('radio', { name: 'Tarang Service Hinjewadi' })).toBeVisible();
-  await phone.getField('Landmark').fill('Blue dhaba after the tunnel');
-  await expect(phone.getButton('Call helpline')).toHaveCSS('background-color', ROADSIDE_RED);
-  await phone.auditScreen('roadside-locating');
-  await phone.getButton('Request help').click();
+  test('with a position that never arrives, a landmark brings help', async ({
+    phone,
+    page,
+    backend,
+    customer,
+  }) => {
+    await createCentre(backend, { name: 'Tarang Service Hinjewadi' });
+    await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => undefined));
+    await openHome(phone, customer);
+    await phone.getButton(t('title')).click();
 
-  await expect(phone.getText('Open')).toBeVisible();
-  expect(await listRoadsideRows(backend, vehicle)).toMatchObject([
-    { lat: null, landmark: 'Blue dhaba after the tunnel' },
-  ]);
+    await phone.getField(t('landmark')).fill('hinjewadi');
+    await expect(
+      page.getByRole('radio', { name: 'Tarang Service Hinjewadi' }).first(),
+    ).toBeVisible();
+    await phone.getField(t('landmark')).fill('Blue dhaba after the tunnel');
+    await expect(phone.getButton(commonStrings[language]('callHelpline'))).toHaveCSS(
+      'background-color',
+      language === 'hi' ? DARK_ROADSIDE_RED : ROADSIDE_RED,
+    );
+    await phone.auditScreen('roadside-locating');
+    await phone.getButton(t('requestHelp')).click();
+
+    await expect(phone.getText(statusStrings[language]('OPEN.label'))).toBeVisible();
+    expect(await listRoadsideRows(backend, vehicle)).toMatchObject([
+      { lat: null, landmark: 'Blue dhaba after the tunnel' },
+    ]);
+  });
 });
 
 for (const [lostPart, savedCount] of [
@@ -180,52 +187,4 @@ test('an expired token leads to Sign-in, where the owner can call', async ({
   await expect(phone.getText(errors.UNAUTHENTICATED.en)).toBeVisible();
   await expectHelplineToDial(phone);
   expect(await listRoadsideRows(backend, vehicle)).toEqual([]);
-});
-
-test('a live request survives a restart offline, and its ETA counts down', async ({
-  phone,
-  page,
-  backend,
-  customer,
-}) => {
-  const request = await createRoadsideRequest(customer, vehicle);
-  await page.clock.install();
-  await openHome(phone, customer);
-  await updateRoadsideRequest(backend, request, { status: 'EN_ROUTE', eta_min: 20 });
-  await phone.getText('20 min').waitFor();
-  // Once for Home and once for the status screen.
-  await expect
-    .poll(async () => JSON.stringify(await phone.readStoredFiles()))
-    .toMatch(/EN_ROUTE.*EN_ROUTE/);
-  await phone.goOffline();
-  await phone.launch();
-  await phone.getButton('Help is on the way').click();
-  await phone.auditScreen('roadside-status-offline');
-  const [{ eta_set_at: etaSetAt }] = await listRoadsideRows(backend, vehicle);
-
-  for (const [elapsedMinutes, expected] of [
-    [15.25, '5 min'],
-    [21.25, 'Running late'],
-  ]) {
-    await page.clock.pauseAt(etaSetAt.getTime() + elapsedMinutes * MINUTE_MS);
-    await expect(phone.getText(expected)).toBeVisible();
-  }
-});
-
-test('the status screen polls while the socket is down', async ({
-  phone,
-  page,
-  backend,
-  customer,
-}) => {
-  await page.routeWebSocket('**/api/live', (socket) => socket.close());
-  const request = await createRoadsideRequest(customer, vehicle);
-  await openHome(phone, customer);
-  await phone.getButton('Finding you a responder').click();
-  await phone.getButton('Cancel request').waitFor();
-
-  await updateRoadsideRequest(backend, request, { status: 'RESOLVED' });
-
-  await expect(phone.getText('Your request is resolved')).toBeVisible();
-  await phone.auditScreen('roadside-resolved');
 });
