@@ -8,6 +8,7 @@ import {
 const SLOT_START = '2027-02-10T04:30:00.000Z';
 const SELECT_CENTRE = { type: 'SELECT_CENTRE', centre: { id: 'centre' } };
 const SELECT_SLOT = { type: 'SELECT_SLOT', slotStart: SLOT_START };
+const SELECT_TOWN = { type: 'SELECT_TOWN', town: { lat: 26.14, lng: 91.73 } };
 const [BACK, CONFIRM, EXIT] = ['BACK', 'CONFIRM', 'EXIT'].map((type) => ({ type }));
 const submitOdometer = (odometerKm) => ({ type: 'SUBMIT_ODOMETER', odometerKm, storedKm: 12_000 });
 
@@ -176,6 +177,22 @@ test('another vehicle clears the odometer', () => {
   const state = sendEvents(BACK, BACK, BACK, BACK, selectVehicle('other'));
 
   expect(state.context).toMatchObject({ vehicle: { id: 'other' }, odometerText: '' });
+});
+
+test.each([
+  ['centre', []],
+  ['town', [{ type: 'CHANGE_TOWN' }]],
+])('a town chosen in the %s step sorts the centres', (_step, events) => {
+  const { state } = startWizard([...events, SELECT_TOWN]);
+
+  expect(state.value).toEqual({ centre: 'located' });
+  expect(state.context.origin).toMatchObject(SELECT_TOWN.town);
+});
+
+test('a town cannot be chosen while the booking is being sent', () => {
+  const { state } = startWizard([...EVENTS_UP_TO_REVIEW, CONFIRM, SELECT_TOWN]);
+
+  expect(state.value).toBe('submitting');
 });
 
 test('the centre list stops waiting for a slow position', () => {

@@ -40,7 +40,10 @@ export const bookServiceMachine = setup({
     hasFailedWith: ({ context }, code: FailureCode) => getFailureCode(context.failure) === code,
     canExit: ({ context }) => context.isConfirmingExit || !(context.odometerText || context.notes),
   },
-  actions: { clearFailure: assign({ failure: undefined }) },
+  actions: {
+    clearFailure: assign({ failure: undefined }),
+    selectTown: assign({ origin: (_, town: Place) => ({ lat: town.lat, lng: town.lng, town }) }),
+  },
 }).createMachine({
   id: 'wizard',
   context: ({ input }) => ({
@@ -59,12 +62,6 @@ export const bookServiceMachine = setup({
     ],
     // Reached only from the first step, since each later one handles BACK itself.
     BACK: { actions: raise({ type: 'EXIT' }) },
-    SELECT_TOWN: {
-      target: '.centre.located',
-      actions: assign({
-        origin: ({ event: { town } }) => ({ lat: town.lat, lng: town.lng, town }),
-      }),
-    },
     STAY: { actions: assign({ isConfirmingExit: false }) },
   },
   states: {
@@ -97,6 +94,10 @@ export const bookServiceMachine = setup({
               : { centre, day: undefined, slotStart: undefined },
           ),
         },
+        SELECT_TOWN: {
+          target: '.located',
+          actions: { type: 'selectTown', params: ({ event }) => event.town },
+        },
         CHANGE_TOWN: 'town',
         BACK: { guard: ({ context }) => context.canChooseVehicle, target: 'vehicle' },
       },
@@ -124,6 +125,10 @@ export const bookServiceMachine = setup({
     },
     town: {
       on: {
+        SELECT_TOWN: {
+          target: 'centre',
+          actions: { type: 'selectTown', params: ({ event }) => event.town },
+        },
         USE_LOCATION: { target: 'centre', actions: assign({ origin: undefined }) },
         BACK: 'centre',
       },
